@@ -1,0 +1,28 @@
+-- Up Migration
+
+CREATE TABLE runs (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The workout's id in the health store.
+  id text NOT NULL,
+  -- Assigned on first receipt. Not a foreign key: a run can predate the league's first week.
+  week_id date NOT NULL,
+  start_at timestamptz NOT NULL,
+  end_at timestamptz NOT NULL,
+  type text NOT NULL CHECK (type IN ('outdoor', 'treadmill')),
+  distance_micromiles integer,
+  duration_sec integer NOT NULL CHECK (duration_sec > 0),
+  avg_heart_rate double precision,
+  is_manual_entry boolean NOT NULL,
+  source_name text NOT NULL,
+  raw_score_tenths integer,
+  status text NOT NULL CHECK (status IN ('counted', 'tooShort', 'flagged', 'hidden', 'ineligible')),
+  status_reason text,
+  received_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, id)
+);
+
+CREATE INDEX runs_chronological_index ON runs (user_id, start_at DESC, id DESC);
+
+-- Live standings and baselines read only this index.
+CREATE INDEX runs_counted_index ON runs (user_id, week_id DESC, raw_score_tenths DESC)
+  WHERE status = 'counted';

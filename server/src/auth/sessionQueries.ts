@@ -1,0 +1,44 @@
+import type { MembershipState, Units } from '../account/accountSchemas.js';
+import type { Queryable } from '../db/pool.js';
+import type { WeekId } from '../rules/weeks.js';
+
+/** A session with the user fields that most routes need, so that they cost no further query. */
+export interface Session {
+  tokenHash: Buffer;
+  expiresAt: Date;
+  userId: string;
+  units: Units;
+  timeZone: string;
+  membershipState: MembershipState;
+  isParticipationPaused: boolean;
+  dismissedRecapWeekId: WeekId | null;
+}
+
+export async function insertSession(
+  db: Queryable,
+  session: Pick<Session, 'tokenHash' | 'userId' | 'expiresAt'>,
+): Promise<void> {
+  await db.query('INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)', [
+    session.tokenHash,
+    session.userId,
+    session.expiresAt,
+  ]);
+}
+
+export async function findSession(db: Queryable, tokenHash: Buffer): Promise<Session | undefined> {
+  const { rows } = await db.query<Session>({
+    name: 'findSession',
+    text: `SELECT token_hash AS "tokenHash", expires_at AS "expiresAt", user_id AS "userId", units,
+                  time_zone AS "timeZone", membership_state AS "membershipState",
+                  is_participation_paused AS "isParticipationPaused",
+                  dismissed_recap_week_id AS "dismissedRecapWeekId"
+           FROM sessions JOIN users ON users.id = sessions.user_id
+           WHERE token_hash = $1`,
+    values: [tokenHash],
+  });
+  return rows[0];
+}
+
+export async function deleteSession(db: Queryable, tokenHash: Buffer): Promise<void> {
+  await db.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
+}

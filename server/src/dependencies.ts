@@ -1,0 +1,12 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { IdentityVerifier } from './auth/identityVerifier.js';
+import type { Clock } from './clock.js';
+
+/** What an entry point hands to the server. A service declares the subset that it uses. */
+export interface Dependencies {
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+  identityVerifier: IdentityVerifier;
+}

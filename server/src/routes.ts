@@ -1,0 +1,6 @@
+import { accountRoutes } from './account/accountRoutes.js';
+import { authRoutes } from './auth/authRoutes.js';
+import { healthRoutes } from './http/healthRoutes.js';
+import type { Route } from './http/route.js';
+
+export const apiRoutes: Route[] = [...healthRoutes, ...authRoutes, ...accountRoutes];

@@ -1,0 +1,13 @@
+import { pino } from 'pino';
+import { createDatabase, dropDatabase, getDatabaseName } from '../../dev/databaseAdmin.js';
+import { migrateDatabase } from '../../src/db/migrations.js';
+import { generateTestDatabaseUrl } from './testDatabaseUrl.js';
+
+/** Migrates one template database, which each test file clones. */
+export default async function createTemplateDatabase(project) {
+  const templateUrl = generateTestDatabaseUrl();
+  await createDatabase(templateUrl);
+  await migrateDatabase(templateUrl, pino({ level: 'silent' }));
+  project.provide('templateDatabaseName', getDatabaseName(templateUrl));
+  return () => dropDatabase(templateUrl);
+}

@@ -1,0 +1,66 @@
+// Importing this module gives a test file its own database and HTTP server. Before each test the
+// tables are emptied, the clock is set to DEFAULT_NOW and the default dependencies are restored.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { pino } from 'pino';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { createDatabase, dropDatabase } from '../../dev/databaseAdmin.js';
+import { fakeIdentityVerifier } from '../../dev/fakeIdentityVerifier.js';
+import { createApp } from '../../src/app.js';
+import { createPool } from '../../src/db/pool.js';
+import type { Dependencies } from '../../src/dependencies.js';
+import { generateTestDatabaseUrl } from './testDatabaseUrl.js';
+
+/** A Friday in the week 2027-01-04, the first week of its season month. */
+export const DEFAULT_NOW = '2027-01-08T12:00:00Z';
+
+const logger = pino({ level: process.env.TEST_LOG_LEVEL ?? 'silent' });
+let now = new Date(DEFAULT_NOW);
+let app;
+
+export const databaseUrl = generateTestDatabaseUrl();
+export const pool = createPool(databaseUrl, logger);
+export const httpServer = createServer((request, response) => app(request, response));
+export const clock = {
+  getNow: () => now,
+  setNow(instant) {
+    now = new Date(instant);
+  },
+};
+export let dependencies: Dependencies;
+
+/** Rebuilds the app with the default dependencies and `overrides`, for the current test. */
+export function configureApp(overrides: Partial<Dependencies> = {}) {
+  dependencies = {
+    pool,
+    clock,
+    logger,
+    identityVerifier: fakeIdentityVerifier,
+    ...overrides,
+  };
+  app = createApp(dependencies);
+}
+
+export async function truncateTables() {
+  const { rows } = await pool.query(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`,
+  );
+  await pool.query(`TRUNCATE ${rows.map((row) => row.tablename).join(', ')}`);
+}
+
+beforeAll(async () => {
+  await createDatabase(databaseUrl, inject('templateDatabaseName'));
+  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+});
+
+beforeEach(async () => {
+  await truncateTables();
+  clock.setNow(DEFAULT_NOW);
+  configureApp();
+});
+
+afterAll(async () => {
+  httpServer.close();
+  await pool.end();
+  await dropDatabase(databaseUrl);
+});
