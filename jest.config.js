@@ -1,0 +1,19 @@
+const PACKAGES_WITH_UNTRANSPILED_SOURCE = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@kingstinct',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/jestSetup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_WITH_UNTRANSPILED_SOURCE.join('|')})`],
+  })),
+};

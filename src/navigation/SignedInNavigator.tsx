@@ -1,0 +1,82 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useUser } from '../hooks/accountHooks';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { EditProfileScreen } from '../screens/account/EditProfileScreen';
+import { HealthSettingsScreen } from '../screens/account/HealthSettingsScreen';
+import { ParticipationScreen } from '../screens/account/ParticipationScreen';
+import { MatchupScreen } from '../screens/league/MatchupScreen';
+import { ScoringGuideScreen } from '../screens/league/ScoringGuideScreen';
+import { HealthConsentScreen } from '../screens/onboarding/HealthConsentScreen';
+import { MembershipScreen } from '../screens/onboarding/MembershipScreen';
+import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
+import { RunDetailScreen } from '../screens/runs/RunDetailScreen';
+import { SyncHelpScreen } from '../screens/runs/SyncHelpScreen';
+import { useIsDarkMode, usePalette } from '../theme';
+import type { User } from '../types/api';
+import { isMember } from '../utils/membership';
+import { MainTabs } from './MainTabs';
+import type { StackParams } from './routeParams';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function useNavigationTheme(): Theme {
+  const palette = usePalette();
+  return {
+    dark: useIsDarkMode(),
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: palette.primary,
+      background: palette.background,
+      card: palette.background,
+      text: palette.textPrimary,
+      border: palette.outline,
+      notification: palette.primary,
+    },
+  };
+}
+
+/** The account's state selects the screens, so onboarding resumes where it stopped. */
+function renderScreens(user: User): ReactElement {
+  if (user.displayName === null) {
+    return (
+      <>
+        <Stack.Screen name="HealthConsent" component={HealthConsentScreen} />
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      </>
+    );
+  }
+  if (!isMember(user)) {
+    return <Stack.Screen name="Membership" component={MembershipScreen} />;
+  }
+  return (
+    <>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Matchup" component={MatchupScreen} />
+      <Stack.Screen name="RunDetail" component={RunDetailScreen} />
+      <Stack.Screen name="ScoringGuide" component={ScoringGuideScreen} />
+      <Stack.Screen name="SyncHelp" component={SyncHelpScreen} />
+      <Stack.Screen name="HealthSettings" component={HealthSettingsScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Participation" component={ParticipationScreen} />
+    </>
+  );
+}
+
+export function SignedInNavigator(): ReactElement {
+  const user = useUser();
+  return (
+    <NavigationContainer theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {renderScreens(user)}
+        {/* The key closes this screen when the screens under it are replaced. */}
+        <Stack.Screen
+          name="DeleteAccount"
+          component={DeleteAccountScreen}
+          navigationKey={String(isMember(user))}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

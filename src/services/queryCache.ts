@@ -1,0 +1,49 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { millisecondsInDay } from 'date-fns/constants';
+import { hasErrorCode } from './api/requestError';
+import type { UserStorage } from './userStorage';
+
+/** The library's defaults (5 minutes in memory, 24 hours on disk) are too short for offline use. */
+const CACHE_MAX_AGE_MS = 14 * millisecondsInDay;
+const STALE_TIME_MS = 30_000;
+const MAX_RETRY_COUNT = 2;
+
+export const queryKeys = {
+  user: ['user'],
+  /** The prefix of every query that a synced or hidden run can change. */
+  league: ['league'],
+  home: ['league', 'home'],
+  history: ['league', 'history'],
+  runs: ['league', 'runs'],
+  run: (runId: string): string[] => ['league', 'run', runId],
+  matchup: (weekId: string): string[] => ['league', 'matchup', weekId],
+};
+
+export type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // By default an offline request pauses. It must fail, so that a screen can say so.
+      queries: {
+        networkMode: 'always',
+        gcTime: CACHE_MAX_AGE_MS,
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) =>
+          failureCount < MAX_RETRY_COUNT && hasErrorCode(error, 'serviceUnavailable'),
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function createPersistOptions(storage: UserStorage): PersistOptions {
+  return {
+    persister: createAsyncStoragePersister({ storage, key: 'queryCache' }),
+    maxAge: CACHE_MAX_AGE_MS,
+    // By default a failed refetch removes the query's data from the persisted cache.
+    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  };
+}

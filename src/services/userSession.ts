@@ -1,0 +1,52 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+import type { Adapters } from '../adapters/adapters';
+import type { StoredSession } from '../adapters/tokenStorage';
+import { createHttpClient } from './api/httpClient';
+import {
+  createPersistOptions,
+  createQueryClient,
+  queryKeys,
+  type PersistOptions,
+} from './queryCache';
+import { createUserStorage, type UserStorage } from './userStorage';
+
+/** The services of one signed-in user. Nothing in it outlives the session or serves another user. */
+export interface UserSession {
+  userId: string;
+  http: AxiosInstance;
+  storage: UserStorage;
+  queryClient: QueryClient;
+  persistOptions: PersistOptions;
+  /** Stops timers and subscriptions. Stored data is kept. */
+  dispose(): void;
+}
+
+export function createUserSession(
+  adapters: Adapters,
+  { userId, sessionToken }: StoredSession,
+  onExpired: () => void,
+): UserSession {
+  const storage = createUserStorage(userId);
+  const queryClient = createQueryClient();
+  const http = createHttpClient({
+    apiBaseUrl: adapters.apiBaseUrl,
+    httpAdapter: adapters.httpAdapter,
+    sessionToken,
+    onSettled: (error) => {
+      if (error?.code === 'unauthenticated') {
+        onExpired();
+      } else if (error?.code === 'membershipRequired') {
+        void queryClient.invalidateQueries({ queryKey: queryKeys.user });
+      }
+    },
+  });
+  return {
+    userId,
+    http,
+    storage,
+    queryClient,
+    persistOptions: createPersistOptions(storage),
+    dispose: () => void queryClient.cancelQueries(),
+  };
+}
