@@ -2,5 +2,11 @@ import { accountRoutes } from './account/accountRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
 import { healthRoutes } from './http/healthRoutes.js';
 import type { Route } from './http/route.js';
+import { membershipRoutes } from './membership/membershipRoutes.js';
 
-export const apiRoutes: Route[] = [...healthRoutes, ...authRoutes, ...accountRoutes];
+export const apiRoutes: Route[] = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...membershipRoutes,
+];

@@ -5,7 +5,9 @@ import { createServer } from 'node:http';
 import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createDatabase, dropDatabase } from '../../dev/databaseAdmin.js';
+import { devSettings } from '../../dev/devSettings.js';
 import { fakeIdentityVerifier } from '../../dev/fakeIdentityVerifier.js';
+import { createFakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
 import { createApp } from '../../src/app.js';
 import { createPool } from '../../src/db/pool.js';
 import type { Dependencies } from '../../src/dependencies.js';
@@ -35,7 +37,9 @@ export function configureApp(overrides: Partial<Dependencies> = {}) {
     pool,
     clock,
     logger,
+    settings: devSettings,
     identityVerifier: fakeIdentityVerifier,
+    purchaseVerifier: createFakePurchaseVerifier({ pool, clock }),
     ...overrides,
   };
   app = createApp(dependencies);
