@@ -3,7 +3,7 @@
 CREATE TABLE runs (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   -- The workout's id in the health store.
-  id text NOT NULL,
+  id text COLLATE "C" NOT NULL,
   -- Assigned on first receipt. Not a foreign key: a run can predate the league's first week.
   week_id date NOT NULL,
   start_at timestamptz NOT NULL,
@@ -21,7 +21,8 @@ CREATE TABLE runs (
   PRIMARY KEY (user_id, id)
 );
 
-CREATE INDEX runs_chronological_index ON runs (user_id, start_at DESC, id DESC);
+-- Serves the pages of a user's runs, and the weeks that a sync loads.
+CREATE INDEX runs_chronological_index ON runs (user_id, week_id, start_at, id);
 
 -- Live standings and baselines read only this index.
 CREATE INDEX runs_counted_index ON runs (user_id, week_id DESC, raw_score_tenths DESC)

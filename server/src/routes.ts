@@ -3,10 +3,12 @@ import { authRoutes } from './auth/authRoutes.js';
 import { healthRoutes } from './http/healthRoutes.js';
 import type { Route } from './http/route.js';
 import { membershipRoutes } from './membership/membershipRoutes.js';
+import { runRoutes } from './runs/runRoutes.js';
 
 export const apiRoutes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...membershipRoutes,
+  ...runRoutes,
 ];

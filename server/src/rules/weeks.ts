@@ -55,6 +55,11 @@ export function isPastClosesAt(weekId: WeekId, now: Date): boolean {
   return now >= getClosesAt(weekId);
 }
 
+/** The earliest week that is not past its closesAt at `now`. */
+export function getNextClosingWeekId(now: Date): WeekId {
+  return getUtcWeekId(now.getTime() - CLOSE_DELAY_MS);
+}
+
 /** The next Monday at 00:00 in `timeZone`. A run must start before this instant. */
 export function getRunDeadlineAt(weekId: WeekId, timeZone: string): Date {
   const nextMonday = getClosingStartsAt(weekId);

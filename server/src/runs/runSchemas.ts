@@ -5,20 +5,24 @@ import {
   storableTextSchema,
   weekIdSchema,
 } from '../http/commonSchemas.js';
+import { RUN_STATUS_REASONS, RUN_STATUSES, RUN_TYPES } from '../rules/runStatus.js';
 
 const MAX_SYNC_BATCH_SIZE = 200;
+export const RUN_PAGE_SIZE = 20;
 
 export const runIdSchema = storableTextSchema
   .min(1)
   .max(128)
   .describe("The workout's id in the health store");
 
+export const runParamsSchema = z.object({ id: runIdSchema });
+
 const syncedRunSchema = z
   .object({
     id: runIdSchema,
     startAt: instantSchema,
     endAt: instantSchema,
-    type: z.enum(['outdoor', 'treadmill']),
+    type: z.enum(RUN_TYPES),
     distanceMi: z.number().nullable(),
     durationSec: z.number().describe('Active time, without pauses'),
     avgHeartRate: z.number().nullable().describe('Beats per minute; 0 means absent'),
@@ -48,6 +52,7 @@ const rejectedRunSchema = z
     ]),
   })
   .meta({ id: 'RejectedRun' });
+export type RejectedRun = z.infer<typeof rejectedRunSchema>;
 
 export const syncResponseSchema = z
   .object({
@@ -65,17 +70,8 @@ export const runSchema = z
       .object({ distance: pointsSchema, pace: pointsSchema })
       .nullable()
       .describe('The two parts add up to rawScore'),
-    status: z.enum(['counted', 'tooShort', 'flagged', 'hidden', 'ineligible']),
-    statusReason: z
-      .enum([
-        'duplicate',
-        'manualEntry',
-        'noDistance',
-        'paceOutOfRange',
-        'lowHeartRate',
-        'weekFinal',
-      ])
-      .nullable(),
+    status: z.enum(RUN_STATUSES),
+    statusReason: z.enum(RUN_STATUS_REASONS).nullable(),
     isBest: z.boolean(),
     weekId: weekIdSchema,
     closesAt: instantSchema.describe('The run can be hidden or unhidden before this instant'),
@@ -83,9 +79,16 @@ export const runSchema = z
   .meta({ id: 'Run' });
 export type Run = z.infer<typeof runSchema>;
 
+export const runPageQuerySchema = z.object({
+  cursor: z.string().optional().describe('The nextCursor of the previous page'),
+});
+
 export const runPageSchema = z
   .object({
-    runs: z.array(runSchema).describe('Newest first, in every status'),
+    runs: z
+      .array(runSchema)
+      .max(RUN_PAGE_SIZE)
+      .describe('Newest first by weekId, then by startAt, in every status'),
     currentWeekId: weekIdSchema,
     nextCursor: z.string().nullable(),
   })

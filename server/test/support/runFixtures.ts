@@ -30,3 +30,18 @@ export async function listRuns(member) {
   const { body } = await member.api.get('/runs').expect(200);
   return body.runs;
 }
+
+export async function getRun(member, runId) {
+  const { body } = await member.api.get(`/runs/${encodeURIComponent(runId)}`).expect(200);
+  return body;
+}
+
+export async function hideRun(member, runId) {
+  const { body } = await member.api.post(`/runs/${encodeURIComponent(runId)}/hide`).expect(200);
+  return body;
+}
+
+export async function unhideRun(member, runId) {
+  const { body } = await member.api.post(`/runs/${encodeURIComponent(runId)}/unhide`).expect(200);
+  return body;
+}

@@ -1,0 +1,129 @@
+import type { Queryable } from '../db/pool.js';
+import type { ScoredRun } from '../rules/runStatus.js';
+import type { WeekId } from '../rules/weeks.js';
+import type { RunCursor } from './runCursor.js';
+
+export interface RunRow extends ScoredRun {
+  isBest: boolean;
+}
+
+const RUN_COLUMNS = `
+  id, week_id AS "weekId", start_at AS "startAt", end_at AS "endAt", type,
+  distance_micromiles AS "distanceMicromiles", duration_sec AS "durationSec",
+  avg_heart_rate AS "avgHeartRate", is_manual_entry AS "isManualEntry",
+  source_name AS "sourceName", status, status_reason AS "statusReason",
+  raw_score_tenths AS "rawScoreTenths"`;
+
+/** A week's best run is its counted run with the highest raw score, the earliest on a tie. */
+const IS_BEST_COLUMN = `
+  status = 'counted' AND NOT EXISTS (
+    SELECT FROM runs AS other
+    WHERE other.user_id = runs.user_id AND other.week_id = runs.week_id
+      AND other.status = 'counted' AND other.raw_score_tenths >= runs.raw_score_tenths
+      AND (other.raw_score_tenths > runs.raw_score_tenths
+           OR (other.start_at, other.id) < (runs.start_at, runs.id))
+  ) AS "isBest"`;
+
+export async function findRun(
+  db: Queryable,
+  userId: string,
+  runId: string,
+): Promise<RunRow | undefined> {
+  const { rows } = await db.query<RunRow>({
+    name: 'findRun',
+    text: `SELECT ${RUN_COLUMNS}, ${IS_BEST_COLUMN} FROM runs WHERE user_id = $1 AND id = $2`,
+    values: [userId, runId],
+  });
+  return rows[0];
+}
+
+/** Newest first. Without a cursor, the list starts at the user's newest run. */
+export async function listRunsAfterCursor(
+  db: Queryable,
+  userId: string,
+  cursor: RunCursor | null,
+  limit: number,
+): Promise<RunRow[]> {
+  const { weekId, startAt, id } = cursor ?? { weekId: 'infinity', startAt: 'infinity', id: '' };
+  const { rows } = await db.query<RunRow>({
+    name: 'listRunsAfterCursor',
+    text: `SELECT ${RUN_COLUMNS}, ${IS_BEST_COLUMN} FROM runs
+           WHERE user_id = $1 AND (week_id, start_at, id) < ($2, $3, $4)
+           ORDER BY week_id DESC, start_at DESC, id DESC LIMIT $5`,
+    values: [userId, weekId, startAt, id, limit],
+  });
+  return rows;
+}
+
+/** The user's runs that are in one of `weekIds` or have one of `runIds`. */
+export async function listRunsByWeekOrId(
+  db: Queryable,
+  userId: string,
+  weekIds: readonly WeekId[],
+  runIds: readonly string[],
+): Promise<ScoredRun[]> {
+  const { rows } = await db.query<ScoredRun>({
+    name: 'listRunsByWeekOrId',
+    text: `SELECT ${RUN_COLUMNS} FROM runs WHERE user_id = $1 AND week_id = ANY ($2)
+           UNION ALL
+           SELECT ${RUN_COLUMNS} FROM runs
+           WHERE user_id = $1 AND id = ANY ($3) AND week_id <> ALL ($2)`,
+    values: [userId, weekIds, runIds],
+  });
+  return rows;
+}
+
+/** week_id and received_at are written only on insert. */
+export async function upsertRuns(
+  db: Queryable,
+  userId: string,
+  runs: readonly ScoredRun[],
+  receivedAt: Date,
+): Promise<void> {
+  await db.query({
+    name: 'upsertRuns',
+    text: `INSERT INTO runs (user_id, received_at, id, week_id, start_at, end_at, type,
+                             distance_micromiles, duration_sec, avg_heart_rate, is_manual_entry,
+                             source_name, status, status_reason, raw_score_tenths)
+           SELECT $1, $2, * FROM unnest(
+             $3::text[], $4::date[], $5::timestamptz[], $6::timestamptz[], $7::text[],
+             $8::integer[], $9::integer[], $10::float8[], $11::boolean[],
+             $12::text[], $13::text[], $14::text[], $15::integer[])
+           ON CONFLICT (user_id, id) DO UPDATE SET
+             start_at = excluded.start_at, end_at = excluded.end_at, type = excluded.type,
+             distance_micromiles = excluded.distance_micromiles,
+             duration_sec = excluded.duration_sec, avg_heart_rate = excluded.avg_heart_rate,
+             is_manual_entry = excluded.is_manual_entry, source_name = excluded.source_name,
+             status = excluded.status, status_reason = excluded.status_reason,
+             raw_score_tenths = excluded.raw_score_tenths`,
+    values: [
+      userId,
+      receivedAt,
+      runs.map((run) => run.id),
+      runs.map((run) => run.weekId),
+      runs.map((run) => run.startAt),
+      runs.map((run) => run.endAt),
+      runs.map((run) => run.type),
+      runs.map((run) => run.distanceMicromiles),
+      runs.map((run) => run.durationSec),
+      runs.map((run) => run.avgHeartRate),
+      runs.map((run) => run.isManualEntry),
+      runs.map((run) => run.sourceName),
+      runs.map((run) => run.status),
+      runs.map((run) => run.statusReason),
+      runs.map((run) => run.rawScoreTenths),
+    ],
+  });
+}
+
+export async function deleteRuns(
+  db: Queryable,
+  userId: string,
+  runIds: readonly string[],
+): Promise<void> {
+  await db.query({
+    name: 'deleteRuns',
+    text: 'DELETE FROM runs WHERE user_id = $1 AND id = ANY ($2)',
+    values: [userId, runIds],
+  });
+}
