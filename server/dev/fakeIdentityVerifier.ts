@@ -1,6 +1,11 @@
 import type { IdentityVerifier } from '../src/auth/identityVerifier.js';
 
-/** Accepts any token and uses it as the subject, so one token is always the same user. */
+/** Marks the users that the dev server created. No provider's subject starts with it. */
+export const DEV_SUBJECT_PREFIX = 'dev:';
+
+/** Accepts any token and derives the subject from it, so one token is always the same user. */
 export const fakeIdentityVerifier: IdentityVerifier = {
-  verifyIdentity: ({ identityToken }) => Promise.resolve({ subject: identityToken, email: null }),
+  verifyIdentity: ({ identityToken }) =>
+    Promise.resolve({ subject: DEV_SUBJECT_PREFIX + identityToken, email: null }),
+  revokeRefreshToken: () => Promise.resolve(),
 };

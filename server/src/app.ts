@@ -1,24 +1,41 @@
-import { randomUUID } from 'node:crypto';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { pinoHttp } from 'pino-http';
+import { createBrowserSignInRouter } from './auth/browserSignInRouter.js';
 import type { Dependencies } from './dependencies.js';
 import { ApiError } from './http/apiError.js';
-import { handleError } from './http/errorHandler.js';
+import { createErrorHandler } from './http/errorHandler.js';
+import { createSignInRateLimiter } from './http/rateLimiters.js';
+import { createRequestLogger } from './http/requestLog.js';
 import { createApiRouter } from './http/router.js';
+import { STYLESHEET_CSP_SOURCE } from './pages/pageLayout.js';
+import { createPagesRouter } from './pages/pagesRouter.js';
 import { apiRoutes } from './routes.js';
 
-const MAX_BODY_SIZE = '256kb';
-
 export function createApp(dependencies: Dependencies): Express {
+  const { logger, settings } = dependencies;
   const app = express();
-  app.use(pinoHttp({ logger: dependencies.logger, genReqId: () => randomUUID() }));
-  app.use(helmet());
-  app.use(express.json({ limit: MAX_BODY_SIZE }));
+  app.set('trust proxy', settings.trustedProxyCount);
+  app.disable('etag');
+  app.disable('x-powered-by');
+
+  app.use(createRequestLogger(logger));
+  app.use((_request, response, next) => {
+    // Keeps health data and tokens out of proxies and the phone's HTTP cache.
+    response.setHeader('Cache-Control', 'no-store');
+    response.setHeader('X-Content-Type-Options', 'nosniff');
+    next();
+  });
+  app.use('/auth', createSignInRateLimiter(settings.rateLimits));
   app.use(createApiRouter(apiRoutes, dependencies));
+
+  // Helmet's headers instruct browsers, which request only the routes below.
+  app.use(helmet({ contentSecurityPolicy: { directives: { styleSrc: [STYLESHEET_CSP_SOURCE] } } }));
+  app.use(createBrowserSignInRouter(settings));
+  app.use(createPagesRouter(settings.operator));
+
   app.use((request) => {
     throw new ApiError('notFound', `No route matches ${request.method} ${request.path}`);
   });
-  app.use(handleError);
+  app.use(createErrorHandler(logger));
   return app;
 }

@@ -1,7 +1,9 @@
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/apiError.js';
 import { convertTenthsToPoints } from '../rules/arithmetic.js';
+import { findDisplayNameViolation, normalizeDisplayName } from '../rules/displayName.js';
 import { calculateBaselineTenths } from '../rules/handicap.js';
+import { findTimeZoneName } from '../rules/timeZones.js';
 import { getNextAssignmentWeekId, getWeekId } from '../rules/weeks.js';
 import type {
   HealthAccessUpdate,
@@ -46,7 +48,19 @@ export async function saveProfile(
   userId: string,
   profile: ProfileUpdate,
 ): Promise<User> {
-  await updateUserProfile(dependencies.pool, userId, profile);
+  const displayName = normalizeDisplayName(profile.displayName);
+  const violation = findDisplayNameViolation(displayName);
+  if (violation) {
+    throw new ApiError(violation.code, violation.message);
+  }
+  const timeZone = findTimeZoneName(profile.timeZone);
+  if (!timeZone) {
+    throw new ApiError(
+      'unknownTimeZone',
+      `timeZone must be an IANA name such as Europe/Madrid, received "${profile.timeZone}"`,
+    );
+  }
+  await updateUserProfile(dependencies.pool, userId, { ...profile, displayName, timeZone });
   return getUser(dependencies, userId);
 }
 

@@ -1,3 +1,4 @@
+import type { VerifiedIdentity } from '../auth/identityVerifier.js';
 import type { Queryable } from '../db/pool.js';
 import type { WeekId } from '../rules/weeks.js';
 import type {
@@ -24,17 +25,19 @@ export interface UserRow {
   isParticipationPaused: boolean;
 }
 
-/** Returns the user's id. A stored email is kept when `email` is null: Apple may omit it later. */
+/** Returns the user's id. A stored email or refresh token is kept when a later sign-in has none. */
 export async function upsertUser(
   db: Queryable,
-  user: { provider: AuthProvider; subject: string; email: string | null; createdAt: Date },
+  user: VerifiedIdentity & { provider: AuthProvider; createdAt: Date },
 ): Promise<string> {
   const { rows } = await db.query<{ id: string }>(
-    `INSERT INTO users (auth_provider, provider_subject, email, created_at) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (auth_provider, provider_subject)
-     DO UPDATE SET email = coalesce(excluded.email, users.email)
+    `INSERT INTO users (auth_provider, provider_subject, email, encrypted_refresh_token, created_at)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (auth_provider, provider_subject) DO UPDATE
+     SET email = coalesce($3, users.email),
+         encrypted_refresh_token = coalesce($4, users.encrypted_refresh_token)
      RETURNING id`,
-    [user.provider, user.subject, user.email, user.createdAt],
+    [user.provider, user.subject, user.email, user.encryptedRefreshToken, user.createdAt],
   );
   return rows[0]!.id;
 }
@@ -103,4 +106,16 @@ export async function updateUserParticipation(
   isPaused: boolean,
 ): Promise<void> {
   await db.query('UPDATE users SET is_participation_paused = $2 WHERE id = $1', [userId, isPaused]);
+}
+
+/** Every other row about the user is deleted by its foreign key. */
+export async function deleteUser(
+  db: Queryable,
+  userId: string,
+): Promise<{ encryptedRefreshToken: string | null }> {
+  const { rows } = await db.query<{ encryptedRefreshToken: string | null }>(
+    'DELETE FROM users WHERE id = $1 RETURNING encrypted_refresh_token AS "encryptedRefreshToken"',
+    [userId],
+  );
+  return rows[0] ?? { encryptedRefreshToken: null };
 }

@@ -1,36 +1,31 @@
-import type { Request } from 'express';
+import type { RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/apiError.js';
 import type { Access } from '../http/route.js';
-import type { Session } from './sessionQueries.js';
-import { findUnexpiredSession } from './sessionService.js';
+import { resumeSession } from './sessionService.js';
 
-/** Enforces a route's access level. Returns the caller's session, or null on a public route. */
-export async function authorizeRequest(
+/** Enforces a route's access level and stores the caller's session in `response.locals`. */
+export function createAuthorizer(
   dependencies: Pick<Dependencies, 'pool' | 'clock'>,
-  request: Request,
-  access: Access,
-): Promise<Session | null> {
-  if (access === 'public') {
-    return null;
-  }
-  const sessionToken = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-  const session = sessionToken && (await findUnexpiredSession(dependencies, sessionToken));
-  if (!session) {
-    throw new ApiError(
-      'unauthenticated',
-      'The Authorization header must carry an unexpired session token',
-    );
-  }
-  if (
-    access === 'member' &&
-    session.membershipState !== 'trial' &&
-    session.membershipState !== 'active'
-  ) {
-    throw new ApiError(
-      'membershipRequired',
-      `membershipState must be trial or active, but is ${session.membershipState}`,
-    );
-  }
-  return session;
+  access: Exclude<Access, 'public'>,
+): RequestHandler {
+  return async (request, response, next) => {
+    const sessionToken = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    const session = sessionToken && (await resumeSession(dependencies, sessionToken));
+    if (!session) {
+      throw new ApiError(
+        'unauthenticated',
+        'The Authorization header must carry an unexpired session token',
+      );
+    }
+    const { membershipState } = session;
+    if (access === 'member' && membershipState !== 'trial' && membershipState !== 'active') {
+      throw new ApiError(
+        'membershipRequired',
+        `membershipState must be trial or active, but is ${membershipState}`,
+      );
+    }
+    response.locals.session = session;
+    next();
+  };
 }

@@ -42,3 +42,18 @@ export async function findSession(db: Queryable, tokenHash: Buffer): Promise<Ses
 export async function deleteSession(db: Queryable, tokenHash: Buffer): Promise<void> {
   await db.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
 }
+
+export async function updateSessionExpiry(
+  db: Queryable,
+  tokenHash: Buffer,
+  expiresAt: Date,
+): Promise<void> {
+  await db.query('UPDATE sessions SET expires_at = $2 WHERE token_hash = $1', [
+    tokenHash,
+    expiresAt,
+  ]);
+}
+
+export async function deleteExpiredSessions(db: Queryable, now: Date): Promise<void> {
+  await db.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+}

@@ -2,14 +2,22 @@ import { hash, randomBytes } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 import { getUser } from '../account/accountService.js';
 import { upsertUser } from '../account/userQueries.js';
+import { runInTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import type { SessionRequest, SessionResponse } from './authSchemas.js';
-import { findSession, insertSession, type Session } from './sessionQueries.js';
+import { findSession, insertSession, updateSessionExpiry, type Session } from './sessionQueries.js';
 
 const SESSION_LIFETIME_MS = 90 * millisecondsInDay;
 
+/** A session's expiry is written at most this often, so that most requests only read. */
+const RENEWAL_INTERVAL_MS = millisecondsInDay;
+
 function hashSessionToken(sessionToken: string): Buffer {
   return hash('sha256', sessionToken, 'buffer');
+}
+
+function calculateExpiry(now: Date): Date {
+  return new Date(now.getTime() + SESSION_LIFETIME_MS);
 }
 
 export async function createSession(
@@ -18,24 +26,36 @@ export async function createSession(
 ): Promise<SessionResponse> {
   const identity = await identityVerifier.verifyIdentity(request);
   const now = clock.getNow();
-  const userId = await upsertUser(pool, {
-    provider: request.provider,
-    ...identity,
-    createdAt: now,
-  });
   const sessionToken = randomBytes(32).toString('base64url');
-  await insertSession(pool, {
-    tokenHash: hashSessionToken(sessionToken),
-    userId,
-    expiresAt: new Date(now.getTime() + SESSION_LIFETIME_MS),
+  const userId = await runInTransaction(pool, async (client) => {
+    const id = await upsertUser(client, {
+      provider: request.provider,
+      ...identity,
+      createdAt: now,
+    });
+    await insertSession(client, {
+      tokenHash: hashSessionToken(sessionToken),
+      userId: id,
+      expiresAt: calculateExpiry(now),
+    });
+    return id;
   });
   return { sessionToken, user: await getUser({ pool, clock }, userId) };
 }
 
-export async function findUnexpiredSession(
+/** Returns the unexpired session of `sessionToken`, if any, and extends its lifetime. */
+export async function resumeSession(
   { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
   sessionToken: string,
 ): Promise<Session | undefined> {
   const session = await findSession(pool, hashSessionToken(sessionToken));
-  return session && session.expiresAt > clock.getNow() ? session : undefined;
+  const now = clock.getNow();
+  if (!session || session.expiresAt <= now) {
+    return undefined;
+  }
+  const renewedExpiresAt = calculateExpiry(now);
+  if (renewedExpiresAt.getTime() - session.expiresAt.getTime() >= RENEWAL_INTERVAL_MS) {
+    await updateSessionExpiry(pool, session.tokenHash, renewedExpiresAt);
+  }
+  return session;
 }

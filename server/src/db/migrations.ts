@@ -8,6 +8,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
     dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
     direction: 'up',
     migrationsTable: 'migrations',
+    advisoryLockMode: 'wait',
     logger,
   });
 }

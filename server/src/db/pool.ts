@@ -6,6 +6,9 @@ export type Queryable = Pick<pg.ClientBase, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
+/** Without TCP keep-alive, a query waits forever for a database host that has disappeared. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   // Every date column holds a weekId. By default pg would parse it as midnight in the host's zone.
@@ -14,6 +17,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,
   });
   // A dropped connection emits 'error', which ends the process unless it has a listener.

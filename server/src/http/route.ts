@@ -42,17 +42,18 @@ type RouteHandler<Contract extends RouteContract> = (
   dependencies: Dependencies,
 ) => Promise<Parsed<Contract['response']>>;
 
-function parseInput(
-  contract: RouteContract,
+/** Throws an `invalidRequest` ApiError that names the first invalid field. */
+export function parseRequestPart<Output>(
   request: Request,
   part: 'params' | 'query' | 'body',
-): unknown {
-  const result = contract[part]?.safeParse(request[part]);
-  const issue = result?.error?.issues[0];
-  if (issue) {
-    throw new ApiError('invalidRequest', `${[part, ...issue.path].join('.')}: ${issue.message}`);
+  schema: z.ZodType<Output>,
+): Output {
+  const result = schema.safeParse(request[part]);
+  if (!result.success) {
+    const { path, message } = result.error.issues[0]!;
+    throw new ApiError('invalidRequest', `${[part, ...path].join('.')}: ${message}`);
   }
-  return result?.data;
+  return result.data;
 }
 
 /** Binds a handler to its contract, so that it receives validated, typed input. */
@@ -65,9 +66,9 @@ export function defineRoute<Contract extends RouteContract>(
     handleRequest(request, session, dependencies) {
       const input = {
         session,
-        params: parseInput(contract, request, 'params'),
-        query: parseInput(contract, request, 'query'),
-        body: parseInput(contract, request, 'body'),
+        params: contract.params && parseRequestPart(request, 'params', contract.params),
+        query: contract.query && parseRequestPart(request, 'query', contract.query),
+        body: contract.body && parseRequestPart(request, 'body', contract.body),
       };
       return handler(input as Parameters<RouteHandler<Contract>>[0], dependencies);
     },
