@@ -1,3 +1,15 @@
+/** Home's gradient card is dark in both appearances. */
+const gradientCardColors = {
+  gradientStart: '#644A33',
+  gradientMiddle: '#553822',
+  gradientEnd: '#291E17',
+  textOnGradient: '#FFFFFF',
+  primaryOnGradient: '#FFB088',
+  opponentOnGradient: '#CBD5E1',
+  highlightOnGradient: '#FFD98A',
+  trackOnGradient: '#75604F',
+};
+
 export const lightPalette = {
   background: '#FAFAFA',
   surface: '#FFFFFF',
@@ -29,6 +41,8 @@ export const lightPalette = {
   warningTint: '#FFF4E4',
   errorText: '#B91C1C',
   errorTint: '#FEEEEE',
+
+  ...gradientCardColors,
 };
 
 export type Palette = typeof lightPalette;
@@ -63,6 +77,8 @@ export const darkPalette: Palette = {
   warningTint: '#2A2318',
   errorText: '#F87171',
   errorTint: '#291C1C',
+
+  ...gradientCardColors,
 };
 
 /** The meaning of a badge or a notice. */
