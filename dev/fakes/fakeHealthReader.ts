@@ -15,11 +15,13 @@ export function createFakeHealthReader(device: FakeDevice): HealthReader {
     },
     // Stands in for a runner who opens the system settings and allows everything.
     openSettings: () => Promise.resolve(device.setState({ healthAccess: 'granted' })),
-    readWorkouts({ startAt, endAt, changeToken }) {
+    readWorkouts({ startAt, endAt, changeToken, skippedWorkoutIds }) {
       const { workouts, deletedWorkoutIds } = device.getState();
       return Promise.resolve({
-        runs: workouts.filter((workout) =>
-          isWithinInterval(workout.startAt, { start: startAt, end: endAt }),
+        runs: workouts.filter(
+          (workout) =>
+            !skippedWorkoutIds.has(workout.id) &&
+            isWithinInterval(workout.startAt, { start: startAt, end: endAt }),
         ),
         deletedWorkoutIds: deletedWorkoutIds.slice(Number(changeToken)),
         unreadableWorkoutIds: [],

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useUser } from '../hooks/accountHooks';
+import { useSyncTriggers } from '../hooks/syncHooks';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen';
 import { HealthSettingsScreen } from '../screens/account/HealthSettingsScreen';
@@ -66,6 +67,7 @@ function renderScreens(user: User): ReactElement {
 
 export function SignedInNavigator(): ReactElement {
   const user = useUser();
+  useSyncTriggers();
   return (
     <NavigationContainer theme={useNavigationTheme()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -9,6 +9,7 @@ import {
   queryKeys,
   type PersistOptions,
 } from './queryCache';
+import { createRunSync, type RunSync } from './sync/runSync';
 import { createUserStorage, type UserStorage } from './userStorage';
 
 /** The services of one signed-in user. Nothing in it outlives the session or serves another user. */
@@ -18,6 +19,7 @@ export interface UserSession {
   storage: UserStorage;
   queryClient: QueryClient;
   persistOptions: PersistOptions;
+  runSync: RunSync;
   /** Stops timers and subscriptions. Stored data is kept. */
   dispose(): void;
 }
@@ -34,6 +36,7 @@ export function createUserSession(
     httpAdapter: adapters.httpAdapter,
     sessionToken,
     onSettled: (error) => {
+      runSync.recordRequestResult(error);
       if (error?.code === 'unauthenticated') {
         onExpired();
       } else if (error?.code === 'membershipRequired') {
@@ -41,12 +44,17 @@ export function createUserSession(
       }
     },
   });
+  const runSync = createRunSync({ adapters, http, queryClient, storage });
   return {
     userId,
     http,
     storage,
     queryClient,
     persistOptions: createPersistOptions(storage),
-    dispose: () => void queryClient.cancelQueries(),
+    runSync,
+    dispose() {
+      runSync.dispose();
+      void queryClient.cancelQueries();
+    },
   };
 }

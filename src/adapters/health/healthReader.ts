@@ -16,11 +16,20 @@ export type HealthAccess =
   | 'updateRequired'
   | 'unavailable';
 
+/** Whether runs are known to be readable. The server stores this as `healthLinked`. */
+export function isHealthLinked(
+  access: HealthAccess,
+): access is 'granted' | 'grantedWithoutHeartRate' {
+  return access === 'granted' || access === 'grantedWithoutHeartRate';
+}
+
 export interface WorkoutQuery {
   startAt: Date;
   endAt: Date;
   /** The `nextChangeToken` of the previous read, or null for the first one. */
   changeToken: string | null;
+  /** Workouts to leave out of the result. Reading their details would only use up read quota. */
+  skippedWorkoutIds: ReadonlySet<string>;
 }
 
 export interface WorkoutReadResult {

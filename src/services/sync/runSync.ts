@@ -1,0 +1,147 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+import type { StoreApi } from 'zustand';
+import type { Adapters } from '../../adapters/adapters';
+import { logError } from '../../utils/logError';
+import { isTransientError, RequestError } from '../api/requestError';
+import { queryKeys } from '../queryCache';
+import type { UserStorage } from '../userStorage';
+import { readHealthStore } from './healthStoreRead';
+import { createQueueUploader } from './queueUploader';
+import { createRetryTimer } from './retryTimer';
+import { createSerialTask } from './serialTask';
+import { createSyncStore, type SyncStatus } from './syncStore';
+import { canSyncRuns, getCachedUser, prefetchUser, updateHealthLinked } from './syncUser';
+
+export interface RunSync {
+  store: StoreApi<SyncStatus>;
+  /** Reads the health store and uploads the changes. A failure sets `syncError` and is retried. */
+  syncRuns: () => Promise<void>;
+  /** `syncRuns`, plus a refetch of the league and the user even if nothing is uploaded. */
+  syncNow: () => Promise<void>;
+  dismissRejections: () => Promise<void>;
+  /** Takes the outcome of each of the session's requests: null for a success. */
+  recordRequestResult: (error: RequestError | null) => void;
+  recordDisconnection: () => void;
+  dispose: () => void;
+}
+
+interface RunSyncOptions {
+  adapters: Pick<Adapters, 'clock' | 'healthReader'>;
+  http: AxiosInstance;
+  queryClient: QueryClient;
+  storage: UserStorage;
+}
+
+export function createRunSync({ adapters, http, queryClient, storage }: RunSyncOptions): RunSync {
+  const session = new AbortController();
+  const store = createSyncStore(storage, session.signal);
+  const retryTimer = createRetryTimer(syncAndRefetch);
+  const syncRuns = createSerialTask(executeSync);
+  let hasStoredBatch = false;
+  const uploadQueue = createQueueUploader({
+    http,
+    clock: adapters.clock,
+    store,
+    isSyncAllowed,
+    onBatchStored: () => (hasStoredBatch = true),
+  });
+
+  function isSyncAllowed(): boolean {
+    return !session.signal.aborted && canSyncRuns(getCachedUser(queryClient));
+  }
+
+  function scheduleRetry(error: unknown): void {
+    if (!session.signal.aborted) {
+      retryTimer.scheduleRetry(error instanceof RequestError ? error.retryAfterMs : null);
+    }
+  }
+
+  async function refetchQueries(): Promise<void> {
+    await Promise.all([
+      queryClient.invalidateQueries({ queryKey: queryKeys.user }),
+      queryClient.invalidateQueries({ queryKey: queryKeys.league }),
+    ]);
+  }
+
+  async function uploadAndRefetch(): Promise<void> {
+    hasStoredBatch = false;
+    try {
+      await uploadQueue();
+    } finally {
+      if (hasStoredBatch) {
+        // Invalidation alone keeps a query's first fetch, whose response can predate the upload.
+        await queryClient.cancelQueries({ queryKey: queryKeys.league });
+        await refetchQueries();
+      }
+    }
+  }
+
+  async function transferRuns(): Promise<void> {
+    try {
+      await readHealthStore(adapters, store);
+    } finally {
+      // Runs that an earlier sync queued are sent even when the health store is unreadable.
+      await uploadAndRefetch();
+    }
+    const { healthAccess } = store.getState();
+    if (healthAccess && isSyncAllowed()) {
+      await updateHealthLinked(http, queryClient, healthAccess);
+    }
+  }
+
+  async function executeSync(): Promise<void> {
+    if (session.signal.aborted) {
+      return;
+    }
+    store.setState({ isSyncing: true });
+    try {
+      await Promise.all([store.restoreSyncState(), prefetchUser(http, queryClient)]);
+      if (isSyncAllowed()) {
+        await transferRuns();
+      } else {
+        store.setState({ healthAccess: null });
+      }
+      if (!store.getState().isOffline) {
+        const lastSyncedAt = adapters.clock.getNow().toISOString();
+        await store.updateSyncState((state) => ({ ...state, lastSyncedAt }));
+      }
+      store.setState({ isSyncing: false, syncError: null });
+    } catch (error) {
+      logError('syncRuns', error);
+      store.setState({ isSyncing: false, syncError: error as Error });
+      scheduleRetry(error);
+    }
+  }
+
+  async function syncAndRefetch(): Promise<void> {
+    // The refetch starts first, so that the sync shares its request for the user.
+    await Promise.all([refetchQueries(), syncRuns()]);
+  }
+
+  return {
+    store,
+    syncRuns,
+    syncNow() {
+      retryTimer.resetBackoff();
+      return syncAndRefetch();
+    },
+    dismissRejections: () =>
+      store.updateSyncState((state) => ({
+        ...state,
+        rejections: state.rejections.map((rejection) => ({ ...rejection, isDismissed: true })),
+      })),
+    recordRequestResult(error) {
+      const isOffline = isTransientError(error);
+      store.setState({ isOffline });
+      if (isOffline) {
+        scheduleRetry(error);
+      }
+    },
+    recordDisconnection: () => store.setState({ isOffline: true }),
+    dispose() {
+      session.abort();
+      retryTimer.resetBackoff();
+    },
+  };
+}
