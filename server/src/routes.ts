@@ -2,6 +2,7 @@ import { accountRoutes } from './account/accountRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
 import { healthRoutes } from './http/healthRoutes.js';
 import type { Route } from './http/route.js';
+import { leagueRoutes } from './league/leagueRoutes.js';
 import { membershipRoutes } from './membership/membershipRoutes.js';
 import { runRoutes } from './runs/runRoutes.js';
 
@@ -11,4 +12,5 @@ export const apiRoutes: Route[] = [
   ...accountRoutes,
   ...membershipRoutes,
   ...runRoutes,
+  ...leagueRoutes,
 ];

@@ -1,4 +1,4 @@
-import { divideHalfUp } from './arithmetic.js';
+import { divideHalfUp, MICROMILES_PER_MILE } from './arithmetic.js';
 
 export interface RunMeasurement {
   distanceMicromiles: number;
@@ -8,6 +8,10 @@ export interface RunMeasurement {
 /** A mile earns 10 points, so 10,000 micromiles earn a tenth of a point. */
 const MICROMILES_PER_TENTH = 10_000;
 const PACE_FACTOR_SEC = 6000;
+
+export function calculatePaceSecPerMi(run: RunMeasurement): number {
+  return (run.durationSec * MICROMILES_PER_MILE) / run.distanceMicromiles;
+}
 
 /**
  * rawScore = 10 × miles + 60,000 ÷ pace. With pace = duration ÷ miles, that is

@@ -1,0 +1,74 @@
+import type { Queryable } from '../db/pool.js';
+import type { RosterRunner } from '../rules/homeStatus.js';
+import type { RunMeasurement } from '../rules/rawScore.js';
+import type { WeeklyBests } from '../rules/standings.js';
+import type { WeekId } from '../rules/weeks.js';
+import { buildTeamJson, OWN_MATCHUP_SQL, type TeamRow } from './rosterQueries.js';
+import { buildWeeklyBestsColumns } from './weeklyBestsQueries.js';
+
+export interface BestRunRow extends RunMeasurement {
+  id: string;
+  weekId: WeekId;
+}
+
+export interface HomeRow extends WeeklyBests {
+  team: TeamRow<RosterRunner> | null;
+  opponent: TeamRow<RosterRunner> | null;
+  /** The best counted run of each recent week, newest week first. */
+  recentBestRuns: BestRunRow[];
+  /** The longest recent counted run; 0 without one. */
+  longestDistanceMicromiles: number;
+  /** The previous week, when the caller had a team in it and it is not final. */
+  livePreviousWeekId: WeekId | null;
+  /** The latest final week, when the caller had a team in it. */
+  recapWeekId: WeekId | null;
+}
+
+const RUNNER_SQL = `
+  SELECT slots.user_id = $1 AS "isSelf", ${buildWeeklyBestsColumns('slots.user_id', '$2')}`;
+
+// The result is one JSON value, because pg describes and converts each column on every call.
+const HOME_SQL = `
+  WITH recent_runs AS (
+    SELECT id, week_id, start_at, distance_micromiles, duration_sec, raw_score_tenths FROM runs
+    WHERE user_id = $1 AND start_at >= $3 AND status = 'counted'
+      -- The lower bound only narrows the index scan. It allows a week and any time zone offset.
+      AND week_id BETWEEN $3::date - 9 AND $2
+  )
+  SELECT to_json(home) AS home FROM (
+    SELECT
+      ${buildWeeklyBestsColumns('$1', '$2')},
+      ${buildTeamJson('matchups.team_id', RUNNER_SQL)} AS team,
+      ${buildTeamJson('matchups.opponent_team_id', RUNNER_SQL)} AS opponent,
+      ARRAY(
+        SELECT best_run FROM (
+          SELECT DISTINCT ON (week_id) id, week_id AS "weekId",
+                 distance_micromiles AS "distanceMicromiles", duration_sec AS "durationSec"
+          FROM recent_runs ORDER BY week_id DESC, raw_score_tenths DESC, start_at, id
+        ) AS best_run
+      ) AS "recentBestRuns",
+      (SELECT coalesce(max(distance_micromiles), 0) FROM recent_runs) AS "longestDistanceMicromiles",
+      (SELECT weeks.id FROM weeks JOIN roster_slots ON roster_slots.week_id = weeks.id
+       WHERE weeks.id = $2 - 7 AND state <> 'final' AND user_id = $1 AND NOT is_reserved
+      ) AS "livePreviousWeekId",
+      (SELECT week_id FROM roster_slots
+       WHERE week_id = (SELECT max(id) FROM weeks WHERE state = 'final')
+         AND user_id = $1 AND NOT is_reserved
+      ) AS "recapWeekId"
+    FROM (SELECT) AS single_row LEFT JOIN (${OWN_MATCHUP_SQL}) ON true
+  ) AS home`;
+
+/** Reads all of Home except the recap. A run is recent when it starts at `recentSince` or later. */
+export async function loadHome(
+  db: Queryable,
+  userId: string,
+  weekId: WeekId,
+  recentSince: Date,
+): Promise<HomeRow> {
+  const { rows } = await db.query<{ home: HomeRow }>({
+    name: 'loadHome',
+    text: HOME_SQL,
+    values: [userId, weekId, recentSince],
+  });
+  return rows[0]!.home;
+}
