@@ -1,3 +1,5 @@
+export const MEMBERSHIP_PRODUCT_ID = 'relay_five_monthly';
+
 export type AppleEnvironment = 'Production' | 'Sandbox';
 
 export interface ApplePurchaseReference {
