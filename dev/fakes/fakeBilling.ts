@@ -5,6 +5,7 @@ import type { FakeDevice, FakeDeviceState } from './fakeDevice';
 function buildPurchase({ billingState, purchaseId }: FakeDeviceState): StorePurchase {
   return {
     proof: { store: 'google', purchaseToken: `${billingState}:${purchaseId}` },
+    isPaymentPending: false,
     finishTransaction: () => Promise.resolve(),
   };
 }
