@@ -7,6 +7,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import {
   dismissRecap,
   fetchHistoryPage,
@@ -16,11 +17,30 @@ import {
 } from '../services/api/leagueApi';
 import { queryKeys } from '../services/queryCache';
 import type { HistoryPage, HistoryWeek, Home, Matchup, NameReport } from '../types/api';
-import { useUserSession } from './appContexts';
+import { useAdapters, useUserSession } from './appContexts';
+
+const MIN_HOME_REFETCH_DELAY_MS = 30_000;
+const MAX_HOME_REFETCH_DELAY_MS = 10 * millisecondsInMinute;
+
+/**
+ * Home changes when the previous week closes and, later, at the run deadline. The minimum delay
+ * repeats the request until the server has made that transition too.
+ */
+function calculateHomeRefetchDelayMs(home: Home, now: Date): number {
+  const nextTransitionAt = home.previousWeek?.closesAt ?? home.runDeadlineAt;
+  const remainingMs = Date.parse(nextTransitionAt) - now.getTime();
+  return Math.min(Math.max(remainingMs, MIN_HOME_REFETCH_DELAY_MS), MAX_HOME_REFETCH_DELAY_MS);
+}
 
 export function useHomeQuery(): UseQueryResult<Home> {
+  const { clock } = useAdapters();
   const { http } = useUserSession();
-  return useQuery({ queryKey: queryKeys.home, queryFn: () => fetchHome(http) });
+  return useQuery({
+    queryKey: queryKeys.home,
+    queryFn: () => fetchHome(http),
+    refetchInterval: ({ state: { data: home } }) =>
+      home ? calculateHomeRefetchDelayMs(home, clock.getNow()) : false,
+  });
 }
 
 export function useMatchupQuery(weekId: string): UseQueryResult<Matchup> {

@@ -18,6 +18,7 @@ export const lightPalette = {
   outline: '#E5E5E5',
   separator: '#F1F1F1',
   inputBoundary: '#8A8A8A',
+  switchThumb: '#FFFFFF',
   backdrop: '#0000008C',
 
   textPrimary: '#111111',
@@ -56,6 +57,7 @@ export const darkPalette: Palette = {
   outline: '#2A2A2A',
   separator: '#1E1E1E',
   inputBoundary: '#6B6B6B',
+  switchThumb: '#FFFFFF',
   backdrop: '#000000B3',
 
   textPrimary: '#F5F5F5',

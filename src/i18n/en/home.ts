@@ -1,1 +1,105 @@
-export const home = {} as const;
+export const home = {
+  countdown: {
+    days: '{{days}}d {{hours}}h to Monday close',
+    hours: '{{hours}}h {{minutes}}m to Monday close',
+    minutes: '{{minutes}}m to Monday close',
+    ended: 'Ended',
+  },
+  deadlines: 'Run by {{runDeadline}} · Sync by {{syncDeadline}}',
+  run: '{{distance}} at {{pace}}',
+  matchupLabel: 'Matchup: {{summary}}',
+  scoringRuns_one: '{{count}} of 4 scoring runs is in',
+  scoringRuns_other: '{{count}} of 4 scoring runs are in',
+  weekEnded: {
+    title: 'This week has ended',
+    message:
+      'These are the last scores we saw, and they may have changed. The new week appears as soon as we can reach Relay Five.',
+  },
+  waiting: {
+    title: 'Waiting for team',
+    message: 'The next team assignment is on {{date}}.',
+  },
+  break: {
+    title: "You're on a break",
+    message: 'Your baseline is kept. Come back whenever you feel ready.',
+    manage: 'Manage your break',
+    upcomingTitle: 'Your break starts {{date}}',
+    upcomingMessage: 'Until then, your runs still count for the team.',
+  },
+  status: {
+    teamHeading: 'What your team needs',
+    soloHeading: 'Your week',
+    title: {
+      noQualifyingRun: 'No qualifying run yet',
+      improveBestRun: 'Improve your best run: +{{points}} points would lift the team',
+      closeGap: 'Close the gap: team trails by {{points}}',
+      protectLead: 'Protect the lead: ahead by {{points}}',
+      waitingForTeam: 'Your run is in',
+    },
+    hint: {
+      noQualifyingRun: 'Record a run of {{distance}} or more, outdoors or on a treadmill.',
+      improveBestRun: "Only your best run counts, so another one can't lower your score.",
+      closeGap: 'Every point you add to your best run goes to the team.',
+      protectLead: 'Your score counts. A better run would widen the lead.',
+      waitingForTeam: 'It counts toward your baseline, even without a team.',
+    },
+  },
+  targets: {
+    leadIntro_one: 'This run would take the lead:',
+    leadIntro_other: 'Either run would take the lead:',
+    gainIntro: 'One run would add this to the total:',
+    noGainIntro: 'Four scores are already in, but a run still builds your baseline:',
+    label: '{{kind}}: {{run}} adds {{points}} points for the team',
+    kind: {
+      farther: 'A bit farther',
+      faster: 'A bit faster',
+      usual: 'Your usual run',
+      firstMile: 'One easy mile',
+    },
+  },
+  teamNeed: {
+    outOfReach: "No need to overdo it: this one isn't yours to win alone.",
+    fourthRunner: 'Your team needs a fourth runner.',
+    moreRunners: 'Your team needs more runners. Every run that comes in adds a whole score.',
+    teammateRun: 'A teammate has yet to run, and their score could make the difference.',
+    sharedImprovement: 'It will take small gains from several of you.',
+  },
+  bestRun: {
+    title: 'Your best this week',
+    onBaseline: '{{points}} on baseline',
+    rawScore: 'Raw score',
+    handicap: 'Handicap',
+    adjusted: 'Adjusted',
+  },
+  baselineProgress:
+    'Your first three weeks with a run set your baseline. After that, you get a handicap.',
+  previousWeek: {
+    title: "Last week isn't final yet",
+    message: 'Its runs can still sync until {{syncDeadline}}.',
+  },
+  recap: {
+    title: 'Recap: week of {{date}}',
+    dismiss: 'Dismiss recap',
+    openMatchup: 'See the final scores',
+    result: {
+      win: '{{teamName}} beat {{opponentName}}',
+      loss: '{{opponentName}} took this one',
+      tie: 'A tie with {{opponentName}}',
+      unopposed: 'A week without an opponent',
+    },
+    ownWeek: {
+      noRun: 'A week off never counts against your baseline.',
+      firstRun: 'Your best run scored {{score}} and started your baseline.',
+      aboveBaseline: 'Your best run scored {{score}}, which is {{points}} above your baseline.',
+      atBaseline: 'Your best run scored {{score}}, right on your baseline.',
+      belowBaseline: 'You showed up with {{score}}, within {{points}} of your baseline.',
+    },
+    mostImproved: 'Most improved: {{name}}, {{points}} on baseline.',
+    mostImprovedSelf: 'You were the most improved on your team.',
+    unnamedTeammate: 'a teammate',
+    handicapChanged: 'Your handicap goes from {{handicap}} to {{nextHandicap}}.',
+    handicapUnchanged: 'Your handicap stays at {{handicap}}.',
+    monthRecord: "Your team's month: {{winCount}} won, {{lossCount}} lost, {{tieCount}} tied.",
+  },
+  scoringGuideMessage: 'Points, baselines and handicaps in a minute.',
+} as const;

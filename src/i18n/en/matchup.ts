@@ -1,1 +1,44 @@
-export const matchup = {} as const;
+export const matchup = {
+  title: 'Matchup',
+  noOpponent: 'No opponent this week',
+  final: 'Final',
+  teamTotal: '{{name}} {{total}}',
+  totals: '{{teamTotal}} to {{opponentTotal}}',
+  unopposedTotal: 'Team total {{teamTotal}}',
+  margin: {
+    ahead: 'Ahead by {{points}}',
+    behind: 'Behind by {{points}}',
+    won: 'Won by {{points}}',
+    lost: 'Lost by {{points}}',
+    tied: 'Tied',
+  },
+  projection: 'If everyone runs their usual: {{teamTotal}} to {{opponentTotal}}',
+  closing: {
+    title: 'This week is closing',
+    message: 'Its runs still count if they sync by {{syncDeadline}}.',
+  },
+  notFound: {
+    title: 'No matchup for this week',
+    message: "You weren't on a team that week. Any runs you synced are in My Runs.",
+  },
+  roster: {
+    legend: 'Best four count',
+    self: 'You',
+    selfLabel: '{{name}} (you)',
+    reportedName: 'Name hidden',
+    scoreParts: 'Raw {{bestRaw}} · Handicap {{handicap}}',
+    noRunYet: 'No qualifying run yet',
+    noRun: 'No qualifying run',
+    adjusted: 'Adjusted {{adjusted}}',
+    counts: 'Counts toward the total',
+    doesNotCount: 'Not among the best four',
+    emptySlot: 'Empty slot',
+  },
+  report: {
+    hint: 'Tap a runner to report an offensive name.',
+    action: 'Report name',
+    title: 'Report “{{name}}”?',
+    message: "We'll hide this name from you and review it. The runner won't know who reported it.",
+    confirm: 'Report',
+  },
+} as const;

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useHasPassed } from '../../hooks/useHasPassed';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Home } from '../../types/api';
+import { SettingsRow } from '../account/SettingsRow';
+import { Card } from '../common/Card';
+import { Notice } from '../common/Notice';
+import { ReminderOfferCard } from '../reminders/ReminderOfferCard';
+import { RejectedRunsNotice } from '../sync/RejectedRunsNotice';
+import { BaselineProgressCard } from './BaselineProgressCard';
+import { BestRunCard } from './BestRunCard';
+import { MatchupCard } from './MatchupCard';
+import { NoTeamCard } from './NoTeamCard';
+import { RecapCard } from './RecapCard';
+import { StatusCard } from './StatusCard';
+
+interface HomeContentProps {
+  home: Home;
+}
+
+/** The matchup and the status come first, so that a small phone shows both without scrolling. */
+export function HomeContent({ home }: HomeContentProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatLongWeekId, formatWeekdayTime } = useDateFormatters();
+  // Only a cached response can describe a week that has ended.
+  const hasWeekEnded = useHasPassed(home.runDeadlineAt);
+  const { team, bestRun, baselineWeek, previousWeek, recap } = home;
+  return (
+    <>
+      {team ? <MatchupCard home={home} team={team} /> : <NoTeamCard home={home} />}
+      {hasWeekEnded ? (
+        <Notice
+          tone="warning"
+          icon="time-outline"
+          title={t('home.weekEnded.title')}
+          message={t('home.weekEnded.message')}
+        />
+      ) : (
+        <StatusCard home={home} />
+      )}
+      <RejectedRunsNotice />
+      {team && home.isParticipationPaused && (
+        <Card variant="list">
+          <SettingsRow
+            icon="pause"
+            label={t('home.break.upcomingTitle', {
+              date: formatLongWeekId(home.nextAssignmentWeekId),
+            })}
+            caption={t('home.break.upcomingMessage')}
+            onPress={() => navigation.navigate('Participation')}
+          />
+        </Card>
+      )}
+      {previousWeek && (
+        <Card variant="list">
+          <SettingsRow
+            icon="hourglass-outline"
+
+            label={t('home.previousWeek.title')}
+            caption={t('home.previousWeek.message', {
+              syncDeadline: formatWeekdayTime(previousWeek.closesAt),
+            })}
+            onPress={() => navigation.navigate('Matchup', { weekId: previousWeek.weekId })}
+          />
+        </Card>
+      )}
+      {baselineWeek !== null && <BaselineProgressCard baselineWeek={baselineWeek} />}
+      {bestRun && (
+        <BestRunCard bestRun={bestRun} handicap={home.handicap} adjusted={home.adjusted} />
+      )}
+      {recap && <RecapCard key={recap.weekId} recap={recap} />}
+      <ReminderOfferCard />
+      <Card variant="list">
+        <SettingsRow
+          icon="calculator-outline"
+          label={t('scoring.title')}
+          caption={t('home.scoringGuideMessage')}
+          onPress={() => navigation.navigate('ScoringGuide')}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme';
+import type { Home, HomeTeam } from '../../types/api';
+import { joinLabelParts } from '../../utils/joinLabelParts';
+import { GapBar, type GapBarColors } from '../charts/GapBar';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { describeMargin, describeTeamTotal } from '../matchup/matchupText';
+import { TeamTotal } from '../matchup/TeamTotal';
+import { WeekCard } from './WeekCard';
+
+interface MatchupCardProps {
+  home: Home;
+  team: HomeTeam;
+}
+
+const GAP_BAR_COLORS: GapBarColors = {
+  track: 'trackOnGradient',
+  team: 'primaryOnGradient',
+  opponent: 'opponentOnGradient',
+  centerMark: 'textOnGradient',
+};
+
+export function MatchupCard({ home, team }: MatchupCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
+  const { weekId, opponent, margin } = home;
+  const marginText = describeMargin(margin, { isFinal: false });
+  const scoringRunsText = t('home.scoringRuns', { count: team.scoringRunCount });
+  const summary = joinLabelParts([
+    describeTeamTotal(team),
+    opponent && describeTeamTotal(opponent),
+    marginText,
+    scoringRunsText,
+  ]);
+  return (
+    <Touchable
+      label={t('home.matchupLabel', { summary })}
+      onPress={() => navigation.navigate('Matchup', { weekId })}
+    >
+      <WeekCard home={home}>
+        <View style={styles.totals}>
+          <TeamTotal
+            team={team}
+            textAlign="left"
+            color="primaryOnGradient"
+            totalColor="textOnGradient"
+            totalVariant={isNarrowLayout ? 'largeTitle' : 'headline'}
+          />
+          {opponent && <TeamTotal team={opponent} textAlign="right" color="opponentOnGradient" />}
+        </View>
+        {margin === null ? (
+          <AppText variant="rowTitle" color="opponentOnGradient">
+            {marginText}
+          </AppText>
+        ) : (
+          <GapBar margin={margin} colors={GAP_BAR_COLORS} />
+        )}
+        <View style={styles.footer}>
+          <AppText variant="footnote" color="textOnGradient" style={styles.scoringRuns}>
+            {scoringRunsText}
+          </AppText>
+          <AppText variant="label" color="textOnGradient">
+            {t('matchup.title')}
+          </AppText>
+          <Icon name="chevron-forward" size={14} color="textOnGradient" />
+        </View>
+      </WeekCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  scoringRuns: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDismissRecapMutation } from '../../hooks/leagueHooks';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme';
+import type { Recap } from '../../types/api';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { CardHeader } from '../common/CardHeader';
+import { ErrorNotice } from '../common/ErrorNotice';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { describeTotals } from '../matchup/matchupText';
+import { CardFooterLink } from './CardFooterLink';
+import { buildRecapHighlights } from './recapHighlights';
+
+interface RecapCardProps {
+  recap: Recap;
+}
+
+export function RecapCard({ recap }: RecapCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatWeekId } = useDateFormatters();
+  const { weekId, result, teamName, opponentName } = recap;
+  const dismissMutation = useDismissRecapMutation(weekId);
+
+  if (dismissMutation.isPending || dismissMutation.isSuccess) {
+    return null;
+  }
+  return (
+    <Card>
+      <View style={styles.row}>
+        <View style={styles.rowText}>
+          <CardHeader
+            icon={result === 'win' ? 'trophy' : 'flag'}
+            title={t('home.recap.title', { date: formatWeekId(weekId) })}
+          />
+        </View>
+        <View style={styles.dismissButton}>
+          <IconButton
+            icon="close"
+            color="textCaption"
+            label={t('home.recap.dismiss')}
+            onPress={() => dismissMutation.mutate()}
+          />
+        </View>
+      </View>
+      {dismissMutation.error && <ErrorNotice message={getErrorMessage(dismissMutation.error)} />}
+      <View style={styles.result} accessible>
+        <AppText variant="title">
+          {result && opponentName
+            ? t(`home.recap.result.${result}`, { teamName, opponentName })
+            : t('home.recap.result.unopposed')}
+        </AppText>
+        <AppText variant="rowTitle" color={result === 'win' ? 'successText' : 'textSecondary'}>
+          {describeTotals(recap.teamTotal, recap.opponentTotal)}
+        </AppText>
+      </View>
+      {buildRecapHighlights(recap).map(({ icon, text }) => (
+        <View key={icon} style={styles.row}>
+          <Icon name={icon} size={16} color="textCaption" />
+          <AppText variant="footnote" style={styles.rowText}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+      <CardFooterLink
+        label={t('home.recap.openMatchup')}
+        onPress={() => navigation.navigate('Matchup', { weekId })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  rowText: { flex: 1 },
+  // The touch target extends into the card's padding, so that it does not heighten the header.
+  dismissButton: { margin: -spacing.md },
+  result: { gap: spacing.xs },
+});

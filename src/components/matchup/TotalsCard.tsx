@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import type { Matchup } from '../../types/api';
+import { GapBar, type GapBarColors } from '../charts/GapBar';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { Separator } from '../common/Separator';
+import { describeMargin, describeProjection } from './matchupText';
+import { TeamTotal } from './TeamTotal';
+
+interface TotalsCardProps {
+  matchup: Matchup;
+}
+
+const GAP_BAR_COLORS: GapBarColors = {
+  track: 'trackBackground',
+  team: 'chartMark',
+  opponent: 'opponent',
+  centerMark: 'textPrimary',
+};
+
+export function TotalsCard({ matchup }: TotalsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { team, opponent, margin, projection } = matchup;
+  const isFinal = matchup.weekState === 'final';
+  return (
+    <Card style={styles.card}>
+      <View style={styles.totals}>
+        <TeamTotal team={team} textAlign={opponent ? 'left' : 'center'} color="primaryText" />
+        {opponent && <TeamTotal team={opponent} textAlign="right" color="opponent" />}
+      </View>
+      {margin !== null && <GapBar margin={margin} colors={GAP_BAR_COLORS} />}
+      <View style={styles.marginRow}>
+        {isFinal && (
+          <Badge
+            label={t('matchup.final')}
+            tone={matchup.result === 'win' ? 'success' : 'neutral'}
+          />
+        )}
+        <AppText variant="rowTitle">{describeMargin(margin, { isFinal })}</AppText>
+      </View>
+      {projection && (
+        <View style={styles.projection}>
+          <Separator />
+          <AppText variant="footnote" color="textSecondary" style={styles.projectionText}>
+            {describeProjection(projection)}
+          </AppText>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.lg },
+  totals: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  marginRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  projection: { gap: spacing.md, marginTop: spacing.xs },
+  projectionText: { textAlign: 'center' },
+});
