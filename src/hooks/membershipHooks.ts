@@ -4,8 +4,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Offer, StorePurchase } from '../adapters/billing/billing';
 import {
   purchaseMembership,
@@ -17,6 +17,7 @@ import { playSuccessHaptic } from '../utils/haptics';
 import { logError } from '../utils/logError';
 import { useUser } from './accountHooks';
 import { useAdapters, useUserSession } from './appContexts';
+import { useForegroundEffect } from './useForegroundEffect';
 
 export type PurchaseAction = 'purchase' | 'restore';
 export type PurchaseMutation = UseMutationResult<PurchaseOutcome, Error, PurchaseAction>;
@@ -58,43 +59,39 @@ export function useManageMembership(): UseMutationResult<void, Error, void> {
   return useMutation({ mutationFn: () => billing.openManagement() });
 }
 
-/** Submits the device's purchase at launch, on reconnection, on foregrounding and on store events. */
+/** "the App Store" or "Google Play", for use inside a sentence. */
+export function useBillingStoreName(): string {
+  const { t } = useTranslation();
+  return t(`membership.storeNames.${useAdapters().billing.store}`);
+}
+
+/** Submits the device's purchase on launch, reconnection, foregrounding and store events. */
 export function usePurchaseResubmission(): void {
   const { billing, connectivity } = useAdapters();
   const session = useUserSession();
 
-  useEffect(() => {
-    const logFailure = (error: unknown): void => logError('Purchase resubmission', error);
-
-    function submitPurchase(purchase: StorePurchase | null): void {
+  const submitPurchase = useCallback(
+    (purchase: StorePurchase | null) => {
       // A purchase or restore in progress submits its own result.
-      const isPurchasing =
-        session.queryClient.isMutating({ mutationKey: PURCHASE_MUTATION_KEY }) > 0;
-      if (purchase && !isPurchasing) {
-        recordPurchase(session, purchase).catch(logFailure);
+      const mutationCount = session.queryClient.isMutating({ mutationKey: PURCHASE_MUTATION_KEY });
+      if (purchase && mutationCount === 0) {
+        recordPurchase(session, purchase).catch((error) => logError('recordPurchase', error));
       }
-    }
+    },
+    [session],
+  );
+  const submitDevicePurchase = useCallback(() => {
+    billing.getEntitlement().then(submitPurchase, (error) => logError('getEntitlement', error));
+  }, [billing, submitPurchase]);
 
-    function submitDevicePurchase(): void {
-      billing.getEntitlement().then(submitPurchase, logFailure);
-    }
-
-    const unsubscribeFromPurchases = billing.subscribeToPurchases(submitPurchase);
+  useEffect(() => billing.subscribeToPurchases(submitPurchase), [billing, submitPurchase]);
+  useEffect(() => {
     // The listener also receives the current state, which covers the launch.
-    const unsubscribeFromConnectivity = connectivity.subscribe((isConnected) => {
+    return connectivity.subscribe((isConnected) => {
       if (isConnected) {
         submitDevicePurchase();
       }
     });
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        submitDevicePurchase();
-      }
-    });
-    return () => {
-      unsubscribeFromPurchases();
-      unsubscribeFromConnectivity();
-      appStateSubscription.remove();
-    };
-  }, [billing, connectivity, session]);
+  }, [connectivity, submitDevicePurchase]);
+  useForegroundEffect(submitDevicePurchase);
 }

@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useUser } from '../hooks/accountHooks';
+import { usePurchaseResubmission } from '../hooks/membershipHooks';
+import { useReminderScheduling } from '../hooks/reminderHooks';
 import { useSyncTriggers } from '../hooks/syncHooks';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen';
@@ -14,11 +16,16 @@ import { MembershipScreen } from '../screens/onboarding/MembershipScreen';
 import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
 import { RunDetailScreen } from '../screens/runs/RunDetailScreen';
 import { SyncHelpScreen } from '../screens/runs/SyncHelpScreen';
+import type { UserPreferences } from '../services/userPreferences';
 import { useIsDarkMode, usePalette } from '../theme';
 import type { User } from '../types/api';
 import { isMember } from '../utils/membership';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './routeParams';
+
+interface SignedInNavigatorProps {
+  preferences: UserPreferences;
+}
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -38,14 +45,13 @@ function useNavigationTheme(): Theme {
   };
 }
 
-/** The account's state selects the screens, so onboarding resumes where it stopped. */
-function renderScreens(user: User): ReactElement {
+/** Stored state selects the screens, so onboarding resumes where it stopped. */
+function renderScreens(user: User, preferences: UserPreferences): ReactElement {
   if (user.displayName === null) {
-    return (
-      <>
-        <Stack.Screen name="HealthConsent" component={HealthConsentScreen} />
-        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-      </>
+    return preferences.hasCompletedHealthStep ? (
+      <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+    ) : (
+      <Stack.Screen name="HealthConsent" component={HealthConsentScreen} />
     );
   }
   if (!isMember(user)) {
@@ -65,13 +71,15 @@ function renderScreens(user: User): ReactElement {
   );
 }
 
-export function SignedInNavigator(): ReactElement {
+export function SignedInNavigator({ preferences }: SignedInNavigatorProps): ReactElement {
   const user = useUser();
   useSyncTriggers();
+  usePurchaseResubmission();
+  useReminderScheduling();
   return (
     <NavigationContainer theme={useNavigationTheme()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {renderScreens(user)}
+        {renderScreens(user, preferences)}
         {/* The key closes this screen when the screens under it are replaced. */}
         <Stack.Screen
           name="DeleteAccount"
