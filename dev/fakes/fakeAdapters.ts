@@ -35,6 +35,7 @@ export function createFakeAdapters(
         device.setState({ hasNotificationPermission: true });
         return Promise.resolve(true);
       },
+      openSettings: () => Promise.resolve(device.setState({ hasNotificationPermission: true })),
       replaceReminders: (reminders) => Promise.resolve(device.setState({ reminders })),
     },
     tokenStorage: {

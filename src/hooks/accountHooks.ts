@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
+import { isHealthLinked, type HealthAccess } from '../adapters/health/healthReader';
 import {
   fetchUser,
   saveHealthAccess,
@@ -13,7 +14,7 @@ import {
 } from '../services/api/accountApi';
 import { queryKeys } from '../services/queryCache';
 import type { HealthAccessUpdate, ParticipationUpdate, ProfileUpdate, User } from '../types/api';
-import { useUserSession } from './appContexts';
+import { useAdapters, useSessionManager, useUserSession } from './appContexts';
 
 export function useUserQuery(): UseQueryResult<User> {
   const { http } = useUserSession();
@@ -34,13 +35,15 @@ export function useUser(): User {
   return user;
 }
 
-function useUserMutation<Update>(
+export function useUserMutation<Update>(
   saveUpdate: (http: AxiosInstance, update: Update) => Promise<User>,
 ): UseMutationResult<User, Error, Update> {
   const { http, queryClient } = useUserSession();
   return useMutation({
     mutationFn: (update: Update) => saveUpdate(http, update),
-    onSuccess: (user) => {
+    onSuccess: async (user) => {
+      // A GET /me that started before the update would overwrite its result.
+      await queryClient.cancelQueries({ queryKey: queryKeys.user });
       queryClient.setQueryData(queryKeys.user, user);
       void queryClient.invalidateQueries({ queryKey: queryKeys.league });
     },
@@ -57,4 +60,23 @@ export function useHealthAccessMutation(): UseMutationResult<User, Error, Health
 
 export function useParticipationMutation(): UseMutationResult<User, Error, ParticipationUpdate> {
   return useUserMutation(saveParticipation);
+}
+
+/** Shows the system's permission prompt, then records the consent and the prompt's outcome. */
+export function useHealthConsentMutation(): UseMutationResult<HealthAccess, Error, void> {
+  const { healthReader } = useAdapters();
+  const { mutateAsync: saveAccess } = useHealthAccessMutation();
+  return useMutation({
+    mutationFn: async () => {
+      const access = await healthReader.requestAccess();
+      await saveAccess({ hasConsent: true, healthLinked: isHealthLinked(access) });
+      return access;
+    },
+  });
+}
+
+export function useDeleteAccountMutation(): UseMutationResult<void, Error, void> {
+  const { deleteAccount } = useSessionManager();
+  const userSession = useUserSession();
+  return useMutation({ mutationFn: () => deleteAccount(userSession) });
 }

@@ -1,36 +1,61 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
-import { QueryContent } from '../components/common/QueryContent';
 import { useUserQuery } from '../hooks/accountHooks';
 import { UserSessionContext, useSessionManager } from '../hooks/appContexts';
+import { usePreferencesQuery } from '../hooks/preferenceHooks';
+import { AccountLoadingScreen } from '../screens/account/AccountLoadingScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { useAppearanceStore } from '../stores/appearanceStore';
+import { HideSplashScreen } from './HideSplashScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 
-function UserLoader(): ReactElement {
+function UserLoader(): ReactElement | null {
+  const isRestoringCache = useIsRestoring();
+  const userQuery = useUserQuery();
+  const preferencesQuery = usePreferencesQuery();
+
+  if (userQuery.data && preferencesQuery.data) {
+    return (
+      <HideSplashScreen>
+        <SignedInNavigator preferences={preferencesQuery.data} />
+      </HideSplashScreen>
+    );
+  }
+  // The splash screen covers reads from the phone's storage, but not a wait for the network.
+  if (isRestoringCache || preferencesQuery.isPending) {
+    return null;
+  }
+  const { error, refetch } = userQuery.data ? preferencesQuery : userQuery;
   return (
-    <QueryContent query={useUserQuery()} skeleton={null}>
-      {() => <SignedInNavigator />}
-    </QueryContent>
+    <HideSplashScreen>
+      <AccountLoadingScreen error={error} onRetry={() => void refetch()} />
+    </HideSplashScreen>
   );
 }
 
-/** Draws nothing until the stored session has been read, so Welcome never flashes. */
+/** Draws nothing until the stored session and appearance are read, so no wrong screen flashes. */
 export function SessionGate(): ReactElement | null {
   const { store, restoreSession } = useSessionManager();
   const { status, userSession } = useStore(store);
+  const isAppearanceRestored = useAppearanceStore((state) => state.isRestored);
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
     restoreSession().catch(showBoundary);
   }, [restoreSession, showBoundary]);
 
-  if (status === 'restoring') {
+  if (status === 'restoring' || !isAppearanceRestored) {
     return null;
   }
   if (!userSession) {
-    return <WelcomeScreen />;
+    return (
+      <HideSplashScreen>
+        <WelcomeScreen hasSessionExpired={status === 'expired'} />
+      </HideSplashScreen>
+    );
   }
   return (
     <UserSessionContext value={userSession}>

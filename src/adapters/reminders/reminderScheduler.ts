@@ -7,7 +7,10 @@ export interface Reminder {
 
 export interface ReminderScheduler {
   hasPermission(): Promise<boolean>;
+  /** Resolves false without a prompt when the runner has refused before. */
   requestPermission(): Promise<boolean>;
+  /** Opens the system page on which the runner can allow notifications. */
+  openSettings(): Promise<void>;
   /** Cancels every pending reminder and schedules `reminders`. */
   replaceReminders(reminders: readonly Reminder[]): Promise<void>;
 }

@@ -4,7 +4,6 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  openSettings: 'Open settings',
   stepProgress: 'Step {{stepNumber}} of {{stepCount}}',
   webPages: { privacy: 'Privacy Policy', terms: 'Terms of Use', support: 'Support' },
   loading: 'Loading',

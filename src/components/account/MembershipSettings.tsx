@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../hooks/accountHooks';
+import { useManageMembership } from '../../hooks/membershipHooks';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { ErrorNotice } from '../common/ErrorNotice';
+import { SettingsGroup } from './SettingsGroup';
+import { SettingsRow } from './SettingsRow';
+
+export function MembershipSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { membershipState, trialEndsAt } = useUser();
+  const { formatLongDate } = useDateFormatters();
+  const manageMutation = useManageMembership();
+  const caption =
+    membershipState === 'trial' && trialEndsAt !== null
+      ? t('you.membership.trial', { date: formatLongDate(trialEndsAt) })
+      : t('you.membership.active');
+  return (
+    <>
+      <SettingsGroup title={t('you.groups.membership')}>
+        <SettingsRow
+          icon="card"
+          label={t('you.membership.manage')}
+          caption={caption}
+          isExternal
+          onPress={() => manageMutation.mutate()}
+        />
+      </SettingsGroup>
+      {manageMutation.isError && <ErrorNotice message={t('you.membership.openFailed')} />}
+    </>
+  );
+}

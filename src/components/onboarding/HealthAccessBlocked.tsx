@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { HealthAccess } from '../../adapters/health/healthReader';
+import { useAdapters } from '../../hooks/appContexts';
+import type { AccessProblem } from '../../hooks/syncHooks';
+import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useHealthStoreName } from '../../hooks/useHealthStoreName';
+import { logError } from '../../utils/logError';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { ErrorNotice } from '../common/ErrorNotice';
+import { IconDisc } from '../common/IconDisc';
+import { Notice } from '../common/Notice';
+import { OnboardingScreen } from './OnboardingScreen';
+
+interface HealthAccessBlockedProps {
+  problem: AccessProblem;
+  onAccessChecked: (access: HealthAccess) => void;
+  onReviewConsent: () => void;
+  onSkip: () => void;
+}
+
+export function HealthAccessBlocked({
+  problem,
+  onAccessChecked,
+  onReviewConsent,
+  onSkip,
+}: HealthAccessBlockedProps): ReactElement {
+  const { t } = useTranslation();
+  const { healthReader } = useAdapters();
+  const store = useHealthStoreName();
+  const settingsMutation = useMutation({
+    mutationFn: (access: HealthAccess) => healthReader.openSettings(access),
+    onSuccess: checkAccess,
+  });
+
+  function checkAccess(): void {
+    if (problem !== 'noConsent') {
+      healthReader.getAccess().then(onAccessChecked, (error) => logError('getAccess', error));
+    }
+  }
+
+  function resolveProblem(): void {
+    if (problem === 'noConsent' || problem === 'notRequested') {
+      onReviewConsent();
+    } else {
+      settingsMutation.mutate(problem);
+    }
+  }
+
+  useForegroundEffect(checkAccess);
+
+  return (
+    <OnboardingScreen
+      stepNumber={1}
+      title={t('health.blockedTitle')}
+      paragraph={t('health.blockedParagraph', { storeName: store })}
+      footer={
+        <>
+          <Button
+            label={t(`sync.reconnect.${problem}.action`, { store })}
+            onPress={resolveProblem}
+          />
+          <Button label={t('health.continueWithoutRuns')} variant="tonal" onPress={onSkip} />
+        </>
+      }
+    >
+      {settingsMutation.isError && <ErrorNotice message={t('sync.reconnect.actionFailed')} />}
+      <Card>
+        <IconDisc icon="heart-dislike" tone="warning" size={44} />
+        <AppText>{t(`sync.reconnect.${problem}.message`, { store })}</AppText>
+      </Card>
+      <Notice tone="neutral" icon="information-circle" message={t('health.canStillBrowse')} />
+    </OnboardingScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  readPreferences,
+  updatePreferences,
+  type UserPreferences,
+} from '../services/userPreferences';
+import { useUserSession } from './appContexts';
+
+const PREFERENCES_QUERY_KEY = ['preferences'];
+
+export function usePreferencesQuery(): UseQueryResult<UserPreferences> {
+  const { storage } = useUserSession();
+  return useQuery({
+    queryKey: PREFERENCES_QUERY_KEY,
+    queryFn: () => readPreferences(storage),
+    // The query cache is saved with a delay, so after a restart its copy can be the older one.
+    staleTime: 0,
+  });
+}
+
+export function usePreferencesMutation(): UseMutationResult<
+  UserPreferences,
+  Error,
+  Partial<UserPreferences>
+> {
+  const { storage, queryClient } = useUserSession();
+  return useMutation({
+    mutationFn: (update: Partial<UserPreferences>) => updatePreferences(storage, update),
+    onSuccess: (preferences) => queryClient.setQueryData(PREFERENCES_QUERY_KEY, preferences),
+  });
+}
