@@ -2,12 +2,8 @@ import type { Session } from '../auth/sessionQueries.js';
 import type { Queryable } from '../db/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/apiError.js';
-import {
-  convertMicromilesToMiles,
-  convertTenthsToPoints,
-  MICROMILES_PER_MILE,
-} from '../rules/arithmetic.js';
-import { calculateScoreParts } from '../rules/rawScore.js';
+import { convertMicromilesToMiles, convertTenthsToPoints } from '../rules/arithmetic.js';
+import { calculatePaceSecPerMi, calculateScoreParts } from '../rules/rawScore.js';
 import { getMeasurement } from '../rules/runStatus.js';
 import { getClosesAt, getWeekId } from '../rules/weeks.js';
 import { decodeRunCursor, encodeRunCursor } from './runCursor.js';
@@ -27,8 +23,7 @@ function convertRowToRun(row: RunRow): Run {
     avgHeartRate: row.avgHeartRate,
     isManualEntry: row.isManualEntry,
     sourceName: row.sourceName,
-    paceSecPerMi:
-      measurement && (row.durationSec * MICROMILES_PER_MILE) / measurement.distanceMicromiles,
+    paceSecPerMi: measurement && calculatePaceSecPerMi(measurement),
     rawScore: convertTenthsToPoints(row.rawScoreTenths),
     scoreParts: scoreParts && {
       distance: convertTenthsToPoints(scoreParts.distanceTenths),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addSeconds } from 'date-fns';
+import { addSeconds, subHours } from 'date-fns';
 
 /** By default the reference run: 3.1 mi at 9:00/mi, which scores 142.1, in the week 2027-01-04. */
 export function buildRun({
@@ -44,4 +44,14 @@ export async function hideRun(member, runId) {
 export async function unhideRun(member, runId) {
   const { body } = await member.api.post(`/runs/${encodeURIComponent(runId)}/unhide`).expect(200);
   return body;
+}
+
+/** `runCount` runs that do not overlap, newest first. */
+export function buildRunSeries(
+  runCount,
+  { newestStartAt = '2027-01-08T07:00:00Z', intervalHours = 24 } = {},
+) {
+  return Array.from({ length: runCount }, (_, index) =>
+    buildRun({ startAt: subHours(newestStartAt, index * intervalHours).toISOString() }),
+  );
 }
