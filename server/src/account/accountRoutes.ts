@@ -1,4 +1,5 @@
 import { defineRoute, type Route } from '../http/route.js';
+import { deleteAccount } from './accountDeletion.js';
 import {
   healthAccessUpdateSchema,
   participationUpdateSchema,
@@ -36,6 +37,16 @@ export const accountRoutes: Route[] = [
       ],
     },
     ({ session, body }, dependencies) => saveProfile(dependencies, session.userId, body),
+  ),
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/me',
+      operationId: 'deleteUser',
+      summary: 'Delete the account and every record about it',
+      access: 'user',
+    },
+    ({ session }, dependencies) => deleteAccount(dependencies, session.userId),
   ),
   defineRoute(
     {

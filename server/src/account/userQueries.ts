@@ -56,6 +56,15 @@ export async function findUser(db: Queryable, userId: string): Promise<UserRow |
   return rows[0];
 }
 
+/** One address can have an Apple account and a Google account. */
+export async function listUserIdsByEmail(db: Queryable, email: string): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    'SELECT id FROM users WHERE lower(email) = lower($1)',
+    [email],
+  );
+  return rows.map((row) => row.id);
+}
+
 /** The user's bestRaw in every week before `weekId` that had a counted run, most recent first. */
 export async function listEarlierBestsTenths(
   db: Queryable,

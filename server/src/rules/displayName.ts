@@ -9,7 +9,7 @@ const MAX_CODE_POINTS_PER_GRAPHEME = 16;
  * joiners in emoji and Persian words belong to a visible grapheme. U+2800 is the blank Braille cell.
  */
 const INVISIBLE_GRAPHEME_PATTERN =
-  /^[\p{Cc}\p{Cf}\p{Z}\p{M}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
+  /^[\p{Cc}\p{Cf}\p{Z}\p{Mn}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
 
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
