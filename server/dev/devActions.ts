@@ -1,0 +1,43 @@
+import { addMinutes, min } from 'date-fns';
+import type { Dependencies } from '../src/dependencies.js';
+import { ApiError } from '../src/http/apiError.js';
+import { recheckDueEntitlements } from '../src/membership/entitlementRecheck.js';
+import { getNextAssignmentWeekId, getOpensAt } from '../src/rules/weeks.js';
+import { runDueSteps } from '../src/scheduler/scheduler.js';
+import { seedDemoLeague } from './demoSeed.js';
+import type { DevClock } from './devClock.js';
+import { eraseDevData } from './devDatabase.js';
+
+export interface DevDependencies extends Dependencies {
+  clock: DevClock;
+}
+
+export async function resetData(
+  dependencies: DevDependencies,
+  scenario: 'empty' | 'demo',
+  now: Date,
+): Promise<void> {
+  await eraseDevData(dependencies.pool);
+  await dependencies.clock.setNow(now);
+  if (scenario === 'demo') {
+    await seedDemoLeague(dependencies);
+  }
+  await runDueSteps(dependencies);
+}
+
+/** Stops at each week's opening on the way, so that a membership expires in the right week. */
+export async function advanceClock(dependencies: DevDependencies, targetTime: Date): Promise<void> {
+  const { clock } = dependencies;
+  // The clock keeps running between two requests, so a target within the last minute is accepted.
+  if (addMinutes(targetTime, 1) < clock.getNow()) {
+    throw new ApiError(
+      'invalidRequest',
+      `now must not be before ${clock.getNow().toISOString()}, received ${targetTime.toISOString()}`,
+    );
+  }
+  do {
+    await clock.setNow(min([targetTime, getOpensAt(getNextAssignmentWeekId(clock.getNow()))]));
+    await recheckDueEntitlements(dependencies);
+    await runDueSteps(dependencies);
+  } while (clock.getNow() < targetTime);
+}
