@@ -3,6 +3,7 @@ import type { HealthAccess } from '../../src/adapters/health/healthReader';
 import type { Reminder } from '../../src/adapters/reminders/reminderScheduler';
 import type { StoredSession } from '../../src/adapters/tokenStorage';
 import type { MembershipState, SyncedRun } from '../../src/types/api';
+import { SEEDED_RUNNER_TOKEN } from './fakeIdentityProvider';
 
 /** The state of the phone behind every fake adapter. The dev panel and tests change it. */
 export interface FakeDeviceState {
@@ -14,6 +15,8 @@ export interface FakeDeviceState {
   deletedWorkoutIds: string[];
   billingState: MembershipState;
   purchaseId: string;
+  /** The user who made the purchase, or null when `billingState` was only set directly. */
+  purchaserUserId: string | null;
   hasNotificationPermission: boolean;
   reminders: readonly Reminder[];
 }
@@ -28,7 +31,8 @@ export const INITIAL_DEVICE_STATE: FakeDeviceState = {
   workouts: [],
   deletedWorkoutIds: [],
   billingState: 'none',
-  purchaseId: 'device',
+  purchaseId: SEEDED_RUNNER_TOKEN,
+  purchaserUserId: null,
   hasNotificationPermission: false,
   reminders: [],
 };
