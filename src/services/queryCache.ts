@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { millisecondsInDay } from 'date-fns/constants';
 import { hasErrorCode } from './api/requestError';
@@ -9,6 +9,10 @@ import type { UserStorage } from './userStorage';
 const CACHE_MAX_AGE_MS = 14 * millisecondsInDay;
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
+/** A stored cache of another version is discarded. Increase it when a response changes shape. */
+const CACHE_FORMAT_VERSION = '1';
+/** The cache is one stored value, and Android cannot read a value of more than 2 MB. */
+const MAX_PERSISTED_PAGE_COUNT = 5;
 
 export const queryKeys = {
   user: ['user'],
@@ -39,11 +43,29 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data;
+}
+
+function limitPageCount(data: unknown): unknown {
+  if (!isInfiniteData(data)) {
+    return data;
+  }
+  return {
+    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  };
+}
+
 export function createPersistOptions(storage: UserStorage): PersistOptions {
   return {
     persister: createAsyncStoragePersister({ storage, key: 'queryCache' }),
     maxAge: CACHE_MAX_AGE_MS,
-    // By default a failed refetch removes the query's data from the persisted cache.
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    buster: CACHE_FORMAT_VERSION,
+    dehydrateOptions: {
+      // By default a failed refetch removes the query's data from the persisted cache.
+      shouldDehydrateQuery: (query) => query.state.data !== undefined,
+      serializeData: limitPageCount,
+    },
   };
 }

@@ -39,7 +39,7 @@ export interface WorkoutReadResult {
   deletedWorkoutIds: string[];
   /** Running workouts whose details could not be read. A later sync reads them again. */
   unreadableWorkoutIds: string[];
-  nextChangeToken: string;
+  nextChangeToken: string | null;
 }
 
 export interface HealthReader {
@@ -51,4 +51,6 @@ export interface HealthReader {
   /** Opens the system page on which the runner can change `access`. */
   openSettings(access: HealthAccess): Promise<void>;
   readWorkouts(query: WorkoutQuery): Promise<WorkoutReadResult>;
+  /** Calls `listener` when a workout changes, also in the background. Only Apple Health can. */
+  observeWorkouts?(listener: () => void): void;
 }

@@ -70,5 +70,89 @@ export const sync = {
       unknown: "We couldn't accept its details.",
     } satisfies Record<RejectionCode | 'unknown', string>,
   },
-  help: { title: "Where's my run?" },
+  help: {
+    title: "Where's my run?",
+    status: {
+      title: 'Sync status',
+      lastSync: 'Last sync',
+      neverSynced: 'Not yet',
+      unsentRuns: 'Runs waiting to be sent',
+      readFailed: "We couldn't read {{store}} just now. We'll keep trying.",
+      unreadable_one: "We couldn't read {{count}} workout. We'll keep trying.",
+      unreadable_other: "We couldn't read {{count}} workouts. We'll keep trying.",
+    },
+    access: {
+      unknown: 'Not checked yet',
+      granted: 'Connected',
+      grantedWithoutHeartRate: 'Connected, no heart rate',
+      partlyGranted: 'Partly allowed',
+      noConsent: 'Not connected',
+      notRequested: 'Not connected',
+      denied: 'Access is off',
+      noWorkoutsVisible: 'No workouts visible',
+      updateRequired: 'Needs an update',
+      unavailable: 'Not installed',
+    },
+    guides: {
+      title: 'Turn on sharing in your app',
+      intro:
+        'We only see runs that are in {{store}}, saved as a run rather than a walk. Menus can differ between app versions.',
+      appleHealth: [
+        {
+          appName: 'Apple Watch',
+          steps:
+            'Runs from the Workout app reach Apple Health by themselves. Keep the watch near your unlocked iPhone for a few minutes, then sync.',
+        },
+        {
+          appName: 'Strava',
+          steps:
+            'In Strava, open Settings, then Manage Apps and Devices, then Health. Connect it and turn on Send to Health.',
+        },
+        {
+          appName: 'Garmin Connect',
+          steps:
+            'In Garmin Connect, open More, then Settings, then Connected Apps, then Apple Health. Allow workouts, distance and heart rate. Open Garmin Connect after each run.',
+        },
+        {
+          appName: 'Nike Run Club',
+          steps:
+            'In Nike Run Club, open your profile, then Settings, then Health, and allow workouts, distance and heart rate.',
+        },
+        {
+          appName: 'Another app',
+          steps:
+            'Look for Apple Health in its settings. Then open Health, tap your picture, then Apps, choose the app, and let it write workouts and distance.',
+        },
+      ],
+      healthConnect: [
+        {
+          appName: 'Samsung Health',
+          steps:
+            'In Samsung Health, open Settings, then Health Connect, and let it write exercise, distance and heart rate.',
+        },
+        {
+          appName: 'Strava',
+          steps:
+            'In Strava, open Settings, then Manage Apps and Devices, then Health Connect, and allow exercise and distance.',
+        },
+        {
+          appName: 'Garmin Connect',
+          steps:
+            'In Garmin Connect, open More, then Settings, then Health Connect, and allow exercise, distance and heart rate. Open Garmin Connect after each run.',
+        },
+        {
+          appName: 'Fitbit',
+          steps:
+            'In the Fitbit app, open its settings, then Health Connect. Turn on syncing and allow exercise, distance and heart rate.',
+        },
+        {
+          appName: 'Another app',
+          steps:
+            'Look for Health Connect in its settings. Then open Health Connect, tap App permissions, choose the app, and let it write exercise and distance.',
+        },
+      ],
+    },
+    deadline:
+      "Most apps share only the runs that you record after turning this on. A run counts if it's synced by the deadline shown on Home.",
+  },
 } as const;

@@ -15,8 +15,11 @@ import { canSyncRuns, getCachedUser, prefetchUser, updateHealthLinked } from './
 
 export interface RunSync {
   store: StoreApi<SyncStatus>;
-  /** Reads the health store and uploads the changes. A failure sets `syncError` and is retried. */
-  syncRuns: () => Promise<void>;
+  /**
+   * Reads the health store and uploads the changes. Resolves with whether anything was uploaded.
+   * It never rejects: a failure sets `syncError` and is retried.
+   */
+  syncRuns: () => Promise<boolean>;
   /** `syncRuns`, plus a refetch of the league and the user even if nothing is uploaded. */
   syncNow: () => Promise<void>;
   dismissRejections: () => Promise<void>;
@@ -51,7 +54,7 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
     return !session.signal.aborted && canSyncRuns(getCachedUser(queryClient));
   }
 
-  function scheduleRetry(error: unknown): void {
+  function scheduleRetry(error?: unknown): void {
     if (!session.signal.aborted) {
       retryTimer.scheduleRetry(error instanceof RequestError ? error.retryAfterMs : null);
     }
@@ -65,7 +68,6 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
   }
 
   async function uploadAndRefetch(): Promise<void> {
-    hasStoredBatch = false;
     try {
       await uploadQueue();
     } finally {
@@ -84,15 +86,19 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
       // Runs that an earlier sync queued are sent even when the health store is unreadable.
       await uploadAndRefetch();
     }
-    const { healthAccess } = store.getState();
+    const { healthAccess, syncState } = store.getState();
+    if (syncState.unreadableWorkoutIds.length > 0) {
+      scheduleRetry();
+    }
     if (healthAccess && isSyncAllowed()) {
       await updateHealthLinked(http, queryClient, healthAccess);
     }
   }
 
-  async function executeSync(): Promise<void> {
+  async function executeSync(): Promise<boolean> {
+    hasStoredBatch = false;
     if (session.signal.aborted) {
-      return;
+      return false;
     }
     store.setState({ isSyncing: true });
     try {
@@ -112,6 +118,7 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
       store.setState({ isSyncing: false, syncError: error as Error });
       scheduleRetry(error);
     }
+    return hasStoredBatch;
   }
 
   async function syncAndRefetch(): Promise<void> {

@@ -2,18 +2,16 @@
  * Wraps a `task` that never rejects, so that one execution runs at a time. Calls during an execution
  * share one further execution, because the current one may have read its input already.
  */
-export function createSerialTask(task: () => Promise<void>): () => Promise<void> {
-  let latestExecution = Promise.resolve();
-  let isExecutionPending = false;
+export function createSerialTask<Result>(task: () => Promise<Result>): () => Promise<Result> {
+  let latestExecution: Promise<unknown> = Promise.resolve();
+  let pendingExecution: Promise<Result> | null = null;
 
   return function requestExecution() {
-    if (!isExecutionPending) {
-      isExecutionPending = true;
-      latestExecution = latestExecution.then(() => {
-        isExecutionPending = false;
-        return task();
-      });
-    }
-    return latestExecution;
+    pendingExecution ??= latestExecution.then(() => {
+      pendingExecution = null;
+      return task();
+    });
+    latestExecution = pendingExecution;
+    return pendingExecution;
   };
 }

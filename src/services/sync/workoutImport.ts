@@ -25,10 +25,21 @@ export function buildWorkoutQuery(state: SyncState, now: Date): WorkoutQuery {
   };
 }
 
+/** A measurement that a read lacks may be hidden by a revoked permission or a failed query. */
+function keepKnownMeasurements(run: SyncedRun, previousRun: SyncedRun | undefined): SyncedRun {
+  return {
+    ...run,
+    distanceMi: run.distanceMi ?? previousRun?.distanceMi ?? null,
+    avgHeartRate: run.avgHeartRate ?? previousRun?.avgHeartRate ?? null,
+  };
+}
+
 function enqueueChangedRuns(state: SyncState, runs: SyncedRun[]): SyncedRun[] {
   const uploadedRunsById = new Map(state.uploadedRuns.map((run) => [run.id, run]));
   const queuedRunsById = new Map(state.queuedRuns.map((run) => [run.id, run]));
-  for (const run of runs.map(normalizeRun)) {
+  for (const readRun of runs.map(normalizeRun)) {
+    const previousRun = queuedRunsById.get(readRun.id) ?? uploadedRunsById.get(readRun.id);
+    const run = keepKnownMeasurements(readRun, previousRun);
     const isChanged = JSON.stringify(run) !== JSON.stringify(uploadedRunsById.get(run.id));
     // The server may hold the queued version, so an edit back to the uploaded one is sent too.
     if (isChanged || queuedRunsById.has(run.id)) {
@@ -61,7 +72,7 @@ export function applyReadResult(
   );
   const isRetained = ({ id }: { id: string }): boolean => !deletedIds.has(id);
   const isListed = ({ startAt }: { startAt: string }): boolean =>
-    // Apple Health also lists a workout that starts before the interval and ends inside it.
+    // A store also lists a workout that starts before the interval and ends inside it.
     Date.parse(startAt) >= query.startAt.getTime() - millisecondsInDay;
 
   return {
