@@ -12,6 +12,8 @@ export interface DateFormatters {
   formatLongDate: DateFormatter;
   /** "Jan 4" */
   formatWeekId: (weekId: string) => string;
+  /** "Jan 4, 2027" */
+  formatWeekIdWithYear: (weekId: string) => string;
   /** "Monday, January 4" */
   formatLongWeekId: (weekId: string) => string;
 }
@@ -34,6 +36,12 @@ export function createDateFormatters(locale: string, timeZone: string): DateForm
     formatLongDate: createFormatter({ timeZone, year: 'numeric', month: 'long', day: 'numeric' }),
     // A weekId is a calendar date, which Date parses as midnight UTC.
     formatWeekId: createFormatter({ timeZone: 'UTC', month: 'short', day: 'numeric' }),
+    formatWeekIdWithYear: createFormatter({
+      timeZone: 'UTC',
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+    }),
     formatLongWeekId: createFormatter({
       timeZone: 'UTC',
       weekday: 'long',

@@ -2,14 +2,25 @@ import type { Units } from '../types/api';
 
 const UNITS_PER_MILE: Record<Units, number> = { mi: 1, km: 1.609344 };
 
+/** The server compares the one-mile minimum at three decimals. */
+const MIN_QUALIFYING_DISTANCE_MI = 0.9995;
+const MAX_TOO_SHORT_DISTANCE: Record<Units, number> = { mi: 0.99, km: 1.6 };
+
 export const MISSING_VALUE = '–';
 
-export function convertMilesToUnits(distanceMi: number, units: Units): number {
-  return distanceMi * UNITS_PER_MILE[units];
+/** "3.10". A too-short run is never rounded up to the minimum, "1.00" mi or "1.61" km. */
+export function formatDistanceValue(distanceMi: number, units: Units, decimalCount = 2): string {
+  const distance = distanceMi * UNITS_PER_MILE[units];
+  const isTooShort = distanceMi < MIN_QUALIFYING_DISTANCE_MI;
+  const displayedDistance = isTooShort
+    ? Math.min(distance, MAX_TOO_SHORT_DISTANCE[units])
+    : distance;
+  return displayedDistance.toFixed(decimalCount);
 }
 
-export function formatDistance(distanceMi: number, units: Units, decimalCount = 2): string {
-  return `${convertMilesToUnits(distanceMi, units).toFixed(decimalCount)} ${units}`;
+/** "3.10 mi" */
+export function formatDistance(distanceMi: number, units: Units, decimalCount?: number): string {
+  return `${formatDistanceValue(distanceMi, units, decimalCount)} ${units}`;
 }
 
 /** "27:54" or "1:02:05". Rounding comes first, so the seconds never read 60. */
