@@ -2,7 +2,6 @@
 // tables are emptied, the clock is set to DEFAULT_NOW and the default dependencies are restored.
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createDatabase, dropDatabase } from '../../dev/databaseAdmin.js';
 import { devSettings } from '../../dev/devSettings.js';
@@ -11,12 +10,13 @@ import { createFakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
 import { createApp } from '../../src/app.js';
 import { createPool } from '../../src/db/pool.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { createLogger } from '../../src/logger.js';
 import { generateTestDatabaseUrl } from './testDatabaseUrl.js';
 
 /** A Friday in the week 2027-01-04, the first week of its season month. */
 export const DEFAULT_NOW = '2027-01-08T12:00:00Z';
 
-const logger = pino({ level: process.env.TEST_LOG_LEVEL ?? 'silent' });
+const logger = createLogger(process.env.TEST_LOG_LEVEL ?? 'silent');
 let now = new Date(DEFAULT_NOW);
 let app;
 
