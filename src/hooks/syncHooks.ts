@@ -94,7 +94,7 @@ export function useSyncTriggers(): void {
     return connectivity.subscribe((isConnected) => {
       if (!isConnected) {
         runSync.recordDisconnection();
-      } else if (wasDisconnected || runSync.store.getState().isOffline) {
+      } else if (wasDisconnected) {
         void runSync.syncNow();
       }
       wasDisconnected = !isConnected;

@@ -60,8 +60,10 @@ export function createAppleHealthReader(): HealthReader {
     storeKind: 'appleHealth',
     getAccess,
     async requestAccess() {
-      await requestAuthorization(PERMISSIONS);
-      startObserver();
+      if (isHealthDataAvailable()) {
+        await requestAuthorization(PERMISSIONS);
+        startObserver();
+      }
       return getAccess();
     },
     async openSettings() {

@@ -7,7 +7,7 @@ import {
   type WorkoutProxyTyped,
 } from '@kingstinct/react-native-healthkit';
 import type { WorkoutQuery } from './healthReader';
-import type { Deletions, ListedWorkout } from './workoutReading';
+import type { Deletions, ListedWorkout, WorkoutDetails } from './workoutReading';
 
 const NO_LIMIT = 0;
 /** The messages with which the library refuses an anchor that it cannot decode. */
@@ -44,7 +44,7 @@ async function readStatistics(
   return statisticsBySource.find(({ source }) => source.bundleIdentifier === bundleIdentifier);
 }
 
-function convertWorkout(workout: WorkoutProxyTyped): ListedWorkout {
+function convertWorkout(workout: WorkoutProxyTyped): WorkoutDetails {
   return {
     id: workout.uuid,
     startAt: workout.startDate.toISOString(),
@@ -70,7 +70,10 @@ export async function listWorkouts({ startAt, endAt }: WorkoutQuery): Promise<Li
       date: { startDate: startAt, endDate: endAt },
     },
   });
-  return workouts.map(convertWorkout);
+  return workouts.map((workout) => ({
+    id: workout.uuid,
+    getDetails: () => convertWorkout(workout),
+  }));
 }
 
 export async function readDeletions(anchor: string | null): Promise<Deletions> {

@@ -7,7 +7,10 @@ import {
   type RecordType,
 } from 'react-native-health-connect';
 
-export type ExerciseSession = RecordResult<'ExerciseSession'>;
+/** The library types `metadata` as optional, but every record that is read has it. */
+export type ExerciseSession = RecordResult<'ExerciseSession'> & {
+  metadata: { id: string; dataOrigin: string };
+};
 
 interface Interval {
   startTime: string;
@@ -50,7 +53,7 @@ function buildSessionFilter({
 }: ExerciseSession): Pick<ReadRecordsOptions, 'timeRangeFilter' | 'dataOriginFilter'> {
   return {
     timeRangeFilter: { operator: 'between', startTime, endTime },
-    dataOriginFilter: [metadata?.dataOrigin ?? ''],
+    dataOriginFilter: [metadata.dataOrigin],
   };
 }
 

@@ -8,16 +8,15 @@ import {
 } from './healthConnectRecords';
 import { getSourceName } from './healthConnectSourceNames';
 import type { WorkoutQuery } from './healthReader';
-import type { Deletions, ListedWorkout } from './workoutReading';
+import type { Deletions, ListedWorkout, WorkoutDetails } from './workoutReading';
 
 const RUNNING_EXERCISE_TYPES: readonly number[] = [
   ExerciseType.RUNNING,
   ExerciseType.RUNNING_TREADMILL,
 ];
 
-function convertSession(session: ExerciseSession, canReadHeartRate: boolean): ListedWorkout {
-  // The typings are shared with writing. Every record that is read has these fields.
-  const { id = '', dataOrigin = '', recordingMethod } = session.metadata ?? {};
+function convertSession(session: ExerciseSession, canReadHeartRate: boolean): WorkoutDetails {
+  const { id, dataOrigin, recordingMethod } = session.metadata;
   return {
     id,
     startAt: new Date(session.startTime).toISOString(),
@@ -43,9 +42,12 @@ export async function listWorkouts(
     },
     ascendingOrder: false,
   });
-  return sessions
+  return (sessions as ExerciseSession[])
     .filter(({ exerciseType }) => RUNNING_EXERCISE_TYPES.includes(exerciseType))
-    .map((session) => convertSession(session, canReadHeartRate));
+    .map((session) => ({
+      id: session.metadata.id,
+      getDetails: () => convertSession(session, canReadHeartRate),
+    }));
 }
 
 async function readDeletionPages(changesToken: string | undefined): Promise<Deletions> {

@@ -6,10 +6,16 @@ const METERS_PER_MILE = 1609.344;
 
 export type Deletions = Pick<WorkoutReadResult, 'deletedWorkoutIds' | 'nextChangeToken'>;
 
-/** A listed running workout. Its measurements need further reads; 0 means that there is none. */
-export interface ListedWorkout extends Omit<SyncedRun, 'distanceMi' | 'avgHeartRate'> {
+/** A workout's measurements need further reads, which resolve with 0 when there is none. */
+export interface WorkoutDetails extends Omit<SyncedRun, 'distanceMi' | 'avgHeartRate'> {
   readDistanceMeters: () => Promise<number>;
   readAverageHeartRate: () => Promise<number>;
+}
+
+export interface ListedWorkout {
+  id: string;
+  /** Deferred, so that a malformed record fails alone and not the whole listing. */
+  getDetails: () => WorkoutDetails;
 }
 
 interface WorkoutSource {
@@ -27,7 +33,7 @@ async function readRun({
   readDistanceMeters,
   readAverageHeartRate,
   ...listedFields
-}: ListedWorkout): Promise<SyncedRun> {
+}: WorkoutDetails): Promise<SyncedRun> {
   const distanceMeters = await readDistanceMeters();
   // A run counts without a heart rate, and a later sync adds it.
   const heartRate = await readAverageHeartRate().catch((error) => {
@@ -58,7 +64,7 @@ export async function readWorkoutSource(
   const runsById = new Map<string, SyncedRun>();
   for (const workout of workouts) {
     try {
-      runsById.set(workout.id, await readRun(workout));
+      runsById.set(workout.id, await readRun(workout.getDetails()));
     } catch (error) {
       logError('readRun', error);
       if (isQuotaError(error)) {

@@ -1,8 +1,5 @@
-import { tz } from '@date-fns/tz';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../hooks/accountHooks';
 import { useRunSync } from '../../hooks/syncHooks';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { useNow } from '../../hooks/useNow';
@@ -19,15 +16,14 @@ interface LastSyncedLabels {
 export function useLastSyncedLabels(): LastSyncedLabels | null {
   const { t } = useTranslation();
   const { lastSyncedAt } = useRunSync();
-  const { timeZone } = useUser();
-  const { formatDay, formatTime } = useDateFormatters();
+  const { formatDay, formatLongDate, formatTime } = useDateFormatters();
   const now = useNow(millisecondsInMinute);
   if (lastSyncedAt === null) {
     return null;
   }
   const time = formatTime(lastSyncedAt);
   // `now` ticks once a minute, so a sync can be more recent.
-  if (new Date(lastSyncedAt) > now || isSameDay(lastSyncedAt, now, { in: tz(timeZone) })) {
+  if (new Date(lastSyncedAt) > now || formatLongDate(lastSyncedAt) === formatLongDate(now)) {
     return { short: time, full: time };
   }
   const day = formatDay(lastSyncedAt);

@@ -1,0 +1,7 @@
+import { Platform } from 'react-native';
+
+it("imports the other platform's reader, whose native module is absent", () => {
+  const modulePath = Platform.OS === 'ios' ? './healthConnectReader' : './appleHealthReader';
+
+  expect(() => jest.requireActual(modulePath)).not.toThrow();
+});

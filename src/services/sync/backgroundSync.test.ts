@@ -1,0 +1,99 @@
+import { waitFor } from '@testing-library/react-native';
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import {
+  buildWorkout,
+  createHealthKitStore,
+  LOCKED_PHONE_ERROR,
+} from '../../../test/health/fakeHealthKit';
+import { listStoredRunIds, silenceErrorLog } from '../../../test/sync/syncSessions';
+import { createTestEnvironment } from '../../../test/testEnvironment';
+import { createSessionManager } from '../sessionManager';
+import { registerBackgroundSync } from './backgroundSync';
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn().mockResolvedValue(undefined),
+}));
+
+silenceErrorLog();
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+function launchInBackground(deviceState = {}) {
+  const { adapters, api } = createTestEnvironment({ deviceState });
+  const { reader, library } = createHealthKitStore([buildWorkout()]);
+  adapters.healthReader = reader;
+  const sessionManager = createSessionManager(adapters);
+  registerBackgroundSync(adapters, sessionManager);
+  const [taskName, runTask] = jest.mocked(defineTask).mock.lastCall;
+  return { adapters, api, library, runTask, sessionManager, taskName };
+}
+
+it('registers the task that it defines', () => {
+  const { taskName } = launchInBackground();
+
+  expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 60 });
+});
+
+it('uploads runs while no screen is mounted', async () => {
+  const { api, runTask } = launchInBackground();
+
+  expect(await runTask()).toBe(BackgroundTaskResult.Success);
+  expect(listStoredRunIds(api)).toEqual(['reference']);
+});
+
+it('uploads runs when HealthKit reports a change', async () => {
+  const { api, library } = launchInBackground();
+  await waitFor(() => expect(library.subscribeToChanges).toHaveBeenCalled());
+  const [typeIdentifier, reportChange] = library.subscribeToChanges.mock.lastCall;
+
+  reportChange({ typeIdentifier });
+
+  await waitFor(() => expect(listStoredRunIds(api)).toEqual(['reference']));
+});
+
+it('uses the session that the screens opened', async () => {
+  const { runTask, sessionManager } = launchInBackground();
+  await sessionManager.restoreSession();
+  const { runSync } = sessionManager.store.getState().userSession;
+
+  await runTask();
+
+  expect(runSync.store.getState().syncState.uploadedRuns).toHaveLength(1);
+});
+
+it('reads nothing while signed out', async () => {
+  const { library, runTask } = launchInBackground({ storedSession: null });
+
+  await runTask();
+
+  expect(library.queryWorkoutSamples).not.toHaveBeenCalled();
+});
+
+it('reads nothing when consent cannot be confirmed', async () => {
+  const { library, runTask } = launchInBackground({ isOffline: true });
+
+  expect(await runTask()).toBe(BackgroundTaskResult.Failed);
+  expect(library.queryWorkoutSamples).not.toHaveBeenCalled();
+});
+
+it('keeps the session and healthLinked on a locked phone', async () => {
+  const { api, library, runTask, sessionManager } = launchInBackground();
+  library.queryWorkoutSamples.mockRejectedValue(LOCKED_PHONE_ERROR);
+
+  expect(await runTask()).toBe(BackgroundTaskResult.Failed);
+  expect(sessionManager.store.getState().status).toBe('signedIn');
+  expect(api.state.user.healthLinked).toBe(true);
+});
+
+it('does not sign out when the keychain is locked', async () => {
+  const { adapters, runTask, sessionManager } = launchInBackground();
+  jest
+    .spyOn(adapters.tokenStorage, 'readSession')
+    .mockRejectedValue(new Error('User interaction is not allowed'));
+
+  expect(await runTask()).toBe(BackgroundTaskResult.Failed);
+  expect(sessionManager.store.getState().status).toBe('restoring');
+});

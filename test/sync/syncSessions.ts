@@ -1,0 +1,95 @@
+import { SEED_NOW } from '../../dev/inMemoryApi/seedData';
+import { createSessionManager } from '../../src/services/sessionManager';
+import { createTestEnvironment } from '../testEnvironment';
+
+const openSessions = [];
+
+afterEach(() => {
+  for (const userSession of openSessions.splice(0)) {
+    userSession.dispose();
+    userSession.queryClient.clear();
+  }
+});
+
+/** Keeps the failures that a test file provokes out of its output. */
+export function silenceErrorLog() {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+}
+
+export function getInstantDaysAgo(dayCount) {
+  return new Date(Date.parse(SEED_NOW) - dayCount * 86_400_000).toISOString();
+}
+
+export function buildSyncedRun({ startAt = getInstantDaysAgo(2), ...overrides } = {}) {
+  return {
+    id: 'a',
+    startAt,
+    endAt: new Date(Date.parse(startAt) + 1_674_000).toISOString(),
+    type: 'outdoor',
+    distanceMi: 3.1,
+    durationSec: 1674,
+    avgHeartRate: 150,
+    isManualEntry: false,
+    sourceName: 'Apple Watch',
+    ...overrides,
+  };
+}
+
+/** `runCount` runs, 30 minutes apart and newest first, with ids as long as a UUID. */
+export function buildSyncedRuns(runCount) {
+  return Array.from({ length: runCount }, (_, index) =>
+    buildSyncedRun({
+      id: String(index).padStart(36, '0'),
+      startAt: getInstantDaysAgo((index + 1) / 48),
+    }),
+  );
+}
+
+/** Starts the app's services without screens. A second call with one `adapters` is a restart. */
+export async function launchSession(adapters) {
+  const sessionManager = createSessionManager(adapters);
+  sessionManager.store.subscribe(
+    ({ userSession }) => userSession && openSessions.push(userSession),
+  );
+  await sessionManager.restoreSession();
+  return { sessionManager, ...sessionManager.store.getState().userSession };
+}
+
+/** A session on the in-memory API, whose fake health store holds `workouts`. */
+export async function launchSessionWithWorkouts(workouts, apiState = {}) {
+  const environment = createTestEnvironment({ apiState, deviceState: { workouts } });
+  return { ...environment, ...(await launchSession(environment.adapters)) };
+}
+
+export function advanceDeviceClock(device, dayCount) {
+  device.setState(({ clockOffsetMs }) => ({
+    clockOffsetMs: clockOffsetMs + dayCount * 86_400_000,
+  }));
+}
+
+export function listRequestBodies(api, route) {
+  return api.requests.filter((request) => request.route === route).map(({ body }) => body);
+}
+
+export function listUploads(api) {
+  return listRequestBodies(api, 'POST /runs/sync');
+}
+
+export function listStoredRunIds(api) {
+  return [...api.state.syncedRunsById.keys()].sort();
+}
+
+/** Applies `interceptor` to the next upload only. */
+export function interceptNextUpload(api, interceptor) {
+  api.interceptors.set('POST /runs/sync', (handleRequest) => {
+    api.interceptors.delete('POST /runs/sync');
+    return interceptor(handleRequest);
+  });
+}
+
+export function rejectUploadsOf(api, id, code) {
+  api.interceptors.set('POST /runs/sync', () => ({
+    status: 200,
+    data: { rejectedRuns: [{ id, code }] },
+  }));
+}
