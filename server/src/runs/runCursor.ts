@@ -1,15 +1,13 @@
 import { z } from 'zod';
 import { ApiError } from '../http/apiError.js';
+import { weekIdSchema } from '../http/commonSchemas.js';
 import type { RunRecord } from '../rules/runStatus.js';
 import { runIdSchema } from './runSchemas.js';
 
 /** The sort key of a page's last run. It stays valid when that run is deleted. */
 export type RunCursor = Pick<RunRecord, 'weekId' | 'startAt' | 'id'>;
 
-/** ISO 8601 has a year 0000, which PostgreSQL refuses. */
-const storableDateSchema = z.iso.date().refine((date) => !date.startsWith('0000'));
-
-const cursorFieldsSchema = z.tuple([storableDateSchema, z.iso.datetime(), runIdSchema]);
+const cursorFieldsSchema = z.tuple([weekIdSchema, z.iso.datetime(), runIdSchema]);
 
 export function encodeRunCursor({ weekId, startAt, id }: RunCursor): string {
   return Buffer.from(JSON.stringify([weekId, startAt, id])).toString('base64url');

@@ -4,9 +4,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Run } from '../../types/api';
 import { formatPoints } from '../../utils/measurementFormat';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
+import { CardFooterLink } from '../home/CardFooterLink';
 
 interface RunScoreCardProps {
   run: Run;
@@ -19,24 +19,31 @@ export function RunScoreCard({ run }: RunScoreCardProps): ReactElement | null {
   if (run.rawScore === null || run.scoreParts === null) {
     return null;
   }
-  const isCounted = run.status === 'counted';
+  const rawScore = formatPoints(run.rawScore);
   return (
     <Card>
-      <CardHeader
-        icon="flash"
-        title={t(isCounted ? 'runs.score.title' : 'runs.score.excludedTitle')}
-      />
-      <AppText variant="heading" color={isCounted ? 'textPrimary' : 'textSecondary'}>
+      {run.status === 'counted' ? (
+        <CardHeader
+          icon="flash"
+          title={t('runs.score.title')}
+          accessory={
+            <AppText variant="largeTitle" color="primaryText">
+              {rawScore}
+            </AppText>
+          }
+        />
+      ) : (
+        <CardHeader icon="flash-outline" title={t('runs.score.excludedTitle')} />
+      )}
+      <AppText color="textSecondary">
         {t('runs.score.arithmetic', {
           distance: formatPoints(run.scoreParts.distance),
           pace: formatPoints(run.scoreParts.pace),
-          rawScore: formatPoints(run.rawScore),
+          rawScore,
         })}
       </AppText>
-      <Button
+      <CardFooterLink
         label={t('scoring.title')}
-        variant="tonal"
-        isCompact
         onPress={() => navigation.navigate('ScoringGuide')}
       />
     </Card>

@@ -27,7 +27,7 @@ export function RunSummary({ run }: RunSummaryProps): ReactElement {
     units,
   );
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.headline}>
         {run.distanceMi !== null && (
           <View
@@ -52,6 +52,7 @@ export function RunSummary({ run }: RunSummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.sm },
   headline: { marginBottom: spacing.xs },
   distance: {
     flexDirection: 'row',

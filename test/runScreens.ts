@@ -1,0 +1,42 @@
+import { act } from '@testing-library/react-native';
+import { buildRun } from '../dev/inMemoryApi/seedData';
+import { advanceTime, pressByLabel } from './leagueScreens';
+import { renderApp } from './renderApp';
+import { restartApp } from './screenActions';
+import { createTestEnvironment } from './testEnvironment';
+
+/** Matches the screen-reader label of every row of My Runs. */
+export const RUN_ROW_LABEL = /\. (Outdoor|Treadmill)\. /;
+
+/** Long enough for the query cache to be persisted and to become stale. */
+const CACHE_AGE_MS = 60_000;
+
+export function buildExcludedRun(status, statusReason = null, overrides = {}) {
+  return buildRun({ status, statusReason, isBest: false, ...overrides });
+}
+
+export function buildRunWithoutDistance() {
+  return buildExcludedRun('ineligible', 'noDistance', {
+    distanceMi: null,
+    paceSecPerMi: null,
+    rawScore: null,
+    scoreParts: null,
+  });
+}
+
+export async function renderMyRuns(apiState = {}) {
+  const app = renderApp(createTestEnvironment({ apiState }));
+  await pressByLabel('My Runs');
+  return app;
+}
+
+export async function goOffline({ device }) {
+  await act(async () => device.setState({ isOffline: true }));
+}
+
+export async function restartOfflineOnMyRuns(app) {
+  await advanceTime(CACHE_AGE_MS);
+  await goOffline(app);
+  restartApp(app);
+  await pressByLabel('My Runs');
+}
