@@ -2,21 +2,29 @@ interface HasBaseline {
   baselineTenths: number;
 }
 
-/** Binary search. `sortedItems` must be non-empty and in ascending order of baseline. */
-function findNearestIndex(sortedItems: readonly HasBaseline[], baselineTenths: number): number {
+/** Binary search for the first item whose baseline is at least `baselineTenths`. */
+function findLowerBound(sortedItems: readonly HasBaseline[], baselineTenths: number): number {
   let lowIndex = 0;
-  let highIndex = sortedItems.length - 1;
+  let highIndex = sortedItems.length;
   while (lowIndex < highIndex) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    const distanceBelow = baselineTenths - sortedItems[middleIndex]!.baselineTenths;
-    const distanceAbove = sortedItems[middleIndex + 1]!.baselineTenths - baselineTenths;
-    if (distanceBelow <= distanceAbove) {
-      highIndex = middleIndex;
-    } else {
+    if (sortedItems[middleIndex]!.baselineTenths < baselineTenths) {
       lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
     }
   }
   return lowIndex;
+}
+
+/** Of several items with the nearest baseline, the first. `sortedItems` must not be empty. */
+function findNearestIndex(sortedItems: readonly HasBaseline[], baselineTenths: number): number {
+  const higherIndex = findLowerBound(sortedItems, baselineTenths);
+  const higherTenths = sortedItems[higherIndex]?.baselineTenths ?? Infinity;
+  const lowerTenths = sortedItems[higherIndex - 1]?.baselineTenths ?? -Infinity;
+  return higherTenths - baselineTenths <= baselineTenths - lowerTenths
+    ? higherIndex
+    : findLowerBound(sortedItems, lowerTenths);
 }
 
 /** Each item of the shorter list, in order, takes the nearest unmatched item of the other list. */

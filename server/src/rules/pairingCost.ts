@@ -1,13 +1,14 @@
-export const REMATCH_WINDOW_WEEK_COUNT = 3;
+const REMATCH_WINDOW_WEEK_COUNT = 3;
 
 /** A month has at most five weeks, so a team has at most four earlier ones. */
 const MAX_EARLIER_WEEK_COUNT = 4;
 
 // The pairing goals, most important first. Each weight exceeds any sum that the lower ones reach
 // in a pairing group. The last goal, closeness, costs 1 per tenth of a point.
-const REMATCH_COST = 1e13;
-const UNPAIRED_RECENCY_COST = 1e11;
-const REMATCH_RECENCY_COST = 1e8;
+const REMATCH_COST = 1e14;
+const REPEATED_OPPONENT_COST = 1e12;
+const UNPAIRED_RECENCY_COST = 1e10;
+const OPPONENT_RECENCY_COST = 1e8;
 
 export interface PairingTeam {
   id: string;
@@ -22,26 +23,28 @@ function getMatchupRecency(team: PairingTeam, opponent: PairingTeam): number {
   return weekIndex === -1 ? 0 : Math.max(0, REMATCH_WINDOW_WEEK_COUNT - weekIndex);
 }
 
-/** Also covers a one-sided matchup, which is in the history of only one of the two teams. */
-function getMeetingRecency(team: PairingTeam, opponent: PairingTeam): number {
-  return Math.max(getMatchupRecency(team, opponent), getMatchupRecency(opponent, team));
+/** Both histories are read, because a one-sided matchup is in only one of them. */
+function calculateRematchCost(team: PairingTeam, opponent: PairingTeam): number {
+  const hasMet = getMatchupRecency(team, opponent) > 0 || getMatchupRecency(opponent, team) > 0;
+  return hasMet ? REMATCH_COST : 0;
 }
 
-function calculateMatchupCost(team: PairingTeam, opponent: PairingTeam, recency: number): number {
+/** The cost of a matchup as `team` sees it. */
+function calculateSideCost(team: PairingTeam, opponent: PairingTeam): number {
+  const recency = getMatchupRecency(team, opponent);
   return (
-    (getMeetingRecency(team, opponent) > 0 ? REMATCH_COST : 0) +
-    recency * REMATCH_RECENCY_COST +
+    (recency > 0 ? REPEATED_OPPONENT_COST : 0) +
+    recency * OPPONENT_RECENCY_COST +
     Math.abs(team.expectedTotalTenths - opponent.expectedTotalTenths)
   );
 }
 
-export function calculatePairCost(team: PairingTeam, opponent: PairingTeam): number {
-  return calculateMatchupCost(team, opponent, getMeetingRecency(team, opponent));
+export function calculateOneSidedCost(team: PairingTeam, opponent: PairingTeam): number {
+  return calculateRematchCost(team, opponent) + calculateSideCost(team, opponent);
 }
 
-/** Only `team` sees this matchup, so a meeting that it never saw is its least recent one. */
-export function calculateOneSidedCost(team: PairingTeam, opponent: PairingTeam): number {
-  return calculateMatchupCost(team, opponent, getMatchupRecency(team, opponent));
+export function calculatePairCost(team: PairingTeam, opponent: PairingTeam): number {
+  return calculateOneSidedCost(team, opponent) + calculateSideCost(opponent, team);
 }
 
 /** The cost of leaving `team` unpaired: the more recently it was unpaired, the higher. */

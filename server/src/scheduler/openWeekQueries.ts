@@ -8,7 +8,8 @@ import type { RunnerStrength } from '../rules/teamStrength.js';
 import { addWeeks, getOpensAt, getSeasonMonth, type WeekId } from '../rules/weeks.js';
 import { fetchInBatches, RUNNER_BATCH_SIZE } from './batches.js';
 
-export type RosterCandidateRow = Omit<RosterCandidate, keyof RunnerStrength> & WeeklyBests;
+export type RosterCandidateRow = Omit<RosterCandidate, keyof RunnerStrength> &
+  Pick<WeeklyBests, 'earlierBestsTenths'>;
 
 export interface MonthTeam {
   id: string;
@@ -46,25 +47,32 @@ export function fetchRosterCandidates(
       WITH inactivity_window AS (
         SELECT min(id) AS first_week_id, max(id) AS last_week_id, count(*) = $4 AS is_complete
         FROM (SELECT id FROM weeks WHERE state = 'final' ORDER BY id DESC LIMIT $4) AS final_weeks
+      ),
+      -- Materialized in id order, which reads the index on runs sequentially.
+      candidates AS MATERIALIZED (
+        SELECT users.id, member_since, is_participation_paused, slot.team_id, slot.slot_index,
+               bests."earlierBestsTenths",
+               is_complete AND member_since <= first_week_id::timestamp AT TIME ZONE 'UTC' AND (
+                 SELECT min(runs.week_id) FROM runs
+                 WHERE runs.user_id = users.id AND status = 'counted'
+                   AND runs.week_id BETWEEN first_week_id AND last_week_id
+               ) IS NULL AS is_inactive
+        FROM users
+        CROSS JOIN inactivity_window
+        CROSS JOIN LATERAL (SELECT ${buildWeeklyBestsColumns('users.id', '$1')}) AS bests
+        LEFT JOIN roster_slots AS slot ON slot.user_id = users.id AND slot.week_id = $2
+        WHERE display_name IS NOT NULL AND (member_since < $3 OR slot.team_id IS NOT NULL)
+        ORDER BY users.id
+        FOR KEY SHARE OF users
       )
-      SELECT users.id AS "userId",
-             coalesce(member_since < $3, false) AS "isMember",
+      SELECT id AS "userId", (member_since < $3) IS TRUE AS "isMember",
              is_participation_paused AS "isParticipationPaused",
-             CASE WHEN slot.team_id IS NOT NULL
-               THEN json_build_object('teamId', slot.team_id, 'slotIndex', slot.slot_index)
+             is_inactive IS TRUE AS "isInactive",
+             CASE WHEN team_id IS NOT NULL
+               THEN json_build_object('teamId', team_id, 'slotIndex', slot_index)
              END AS "previousSlot",
-             (is_complete AND member_since <= first_week_id::timestamp AT TIME ZONE 'UTC' AND (
-               SELECT min(runs.week_id) FROM runs
-               WHERE runs.user_id = users.id AND status = 'counted'
-                 AND runs.week_id BETWEEN first_week_id AND last_week_id
-             ) IS NULL) IS TRUE AS "isInactive",
-             ${buildWeeklyBestsColumns('users.id', '$1')}
-      FROM users
-      CROSS JOIN inactivity_window
-      LEFT JOIN roster_slots AS slot ON slot.user_id = users.id AND slot.week_id = $2
-      WHERE display_name IS NOT NULL AND (member_since < $3 OR slot.team_id IS NOT NULL)
-      ORDER BY member_since, users.id
-      FOR KEY SHARE OF users`,
+             to_json("earlierBestsTenths") AS "earlierBestsTenths"
+      FROM candidates ORDER BY member_since, id`,
     values: [weekId, addWeeks(weekId, -1), getOpensAt(weekId), INACTIVITY_WEEK_COUNT],
     batchSize: RUNNER_BATCH_SIZE,
   });

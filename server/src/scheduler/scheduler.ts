@@ -8,7 +8,7 @@ import { openWeek } from './openWeek.js';
 import { startRecurringJob, type RecurringJob } from './recurringJob.js';
 import { listWeeks } from './weekQueries.js';
 
-export const WEEK_STEP_INTERVAL_MS = 10_000;
+const WEEK_STEP_INTERVAL_MS = 10_000;
 
 const STEP_FUNCTIONS = { openWeek, markWeekClosing, closeWeek };
 

@@ -48,7 +48,13 @@ describe('calculateTeamStanding', () => {
   });
 
   it('counts equal scores in slot order', () => {
-    expect(listCountsFlags([1400, 1400, 1500, 1500, 1500])).toEqual([true, false, true, true, true]);
+    expect(listCountsFlags([1400, 1400, 1500, 1500, 1500])).toEqual([
+      true,
+      false,
+      true,
+      true,
+      true,
+    ]);
   });
 
   it('does not count a missed week when four teammates have scores', () => {
