@@ -15,17 +15,24 @@ export function createFakeBilling(device: FakeDevice): Billing {
   const findPurchase = (): Promise<StorePurchase | null> =>
     Promise.resolve(hasSubscribed() ? buildPurchase(device.getState()) : null);
 
+  /** Unlike a real store, this one offers each user a trial, so that onboarding can be repeated. */
+  function hasUsedTrial(): boolean {
+    const { purchaserUserId, storedSession } = device.getState();
+    return hasSubscribed() && (!purchaserUserId || purchaserUserId === storedSession?.userId);
+  }
+
   return {
     store: 'google',
     getOffer: () =>
       Promise.resolve({
         displayPrice: '$4.99',
-        trialPeriod: hasSubscribed() ? null : { unit: 'month', count: 2 },
+        trialPeriod: hasUsedTrial() ? null : { unit: 'month', count: 2 },
       }),
     startTrial(billingAccountToken) {
       device.setState({
-        billingState: hasSubscribed() ? 'active' : 'trial',
+        billingState: hasUsedTrial() ? 'active' : 'trial',
         purchaseId: billingAccountToken,
+        purchaserUserId: device.getState().storedSession?.userId ?? null,
       });
       return Promise.resolve({ status: 'purchased', purchase: buildPurchase(device.getState()) });
     },

@@ -1,64 +1,66 @@
 import { tz } from '@date-fns/tz';
 import { addMonths } from 'date-fns';
 import type { Dependencies } from '../src/dependencies.js';
-import type {
-  PurchaseReference,
-  PurchaseStatus,
-  PurchaseVerifier,
-} from '../src/membership/purchaseVerifier.js';
+import type { PurchaseStatus, PurchaseVerifier } from '../src/membership/purchaseVerifier.js';
+
+type Period = Pick<PurchaseStatus, 'state' | 'expiresAt'>;
 
 const TRIAL_MONTH_COUNT = 2;
-const PURCHASE_ID_PATTERN = /^(trial|active|expired):.{1,256}$/;
+/** The server records a subscription as `recorded:<id>` and passes that id to each recheck. */
+const PURCHASE_ID_PATTERN = /^(trial|active|expired|recorded):(.{1,256})$/;
 
 function addUtcMonths(instant: Date, monthCount: number): Date {
   return new Date(addMonths(instant, monthCount, { in: tz('UTC') }).getTime());
 }
 
+function getCurrentPeriod(state: string, recordedPeriod: Period | undefined, now: Date): Period {
+  if (state === 'active') {
+    return { state, expiresAt: addUtcMonths(now, 1) };
+  }
+  const trialEndsAt = recordedPeriod?.state === 'active' ? null : recordedPeriod?.expiresAt;
+  if (state === 'trial') {
+    const expiresAt = trialEndsAt ?? addUtcMonths(now, TRIAL_MONTH_COUNT);
+    return { state: now < expiresAt ? 'trial' : 'expired', expiresAt };
+  }
+  return { state: 'expired', expiresAt: trialEndsAt ?? null };
+}
+
 /**
- * Accepts the purchase ids `trial:<id>`, `active:<id>` and `expired:<id>` from any account.
- * A trial expires two calendar months after its first verification. `active` always renews.
+ * Accepts `trial:<id>`, `active:<id>` and `expired:<id>` from any account. Each token sets the
+ * state of the one subscription `<id>`. A trial expires two calendar months after its first
+ * verification, and `active` always renews. The state is read back from the entitlements table, so
+ * it survives a restart.
  */
 export function createFakePurchaseVerifier({
   pool,
   clock,
 }: Pick<Dependencies, 'pool' | 'clock'>): PurchaseVerifier {
-  /** Reads the recorded end, so that it survives a restart. */
-  async function getTrialEndsAt({ store, purchaseId }: PurchaseReference): Promise<Date> {
-    const { rows } = await pool.query<{ expiresAt: Date }>(
-      'SELECT expires_at AS "expiresAt" FROM entitlements WHERE store = $1 AND purchase_id = $2',
-      [store, purchaseId],
-    );
-    return rows[0]?.expiresAt ?? addUtcMonths(clock.getNow(), TRIAL_MONTH_COUNT);
-  }
-
-  async function findPeriod(
-    reference: PurchaseReference,
-  ): Promise<Pick<PurchaseStatus, 'state' | 'expiresAt'> | null> {
-    const now = clock.getNow();
-    switch (PURCHASE_ID_PATTERN.exec(reference.purchaseId)?.[1]) {
-      case 'trial': {
-        const expiresAt = await getTrialEndsAt(reference);
-        return { state: now < expiresAt ? 'trial' : 'expired', expiresAt };
-      }
-      case 'active':
-        return { state: 'active', expiresAt: addUtcMonths(now, 1) };
-      case 'expired':
-        return { state: 'expired', expiresAt: null };
-      default:
-        return null;
-    }
-  }
-
   return {
     async fetchPurchase(reference) {
-      const period = await findPeriod(reference);
-      return (
-        period && {
-          reference,
-          status: { ...period, replacedPurchaseId: null, needsAcknowledgement: false },
-          hasAccountToken: () => true,
-        }
+      const [, prefix, id] = PURCHASE_ID_PATTERN.exec(reference.purchaseId) ?? [];
+      if (!prefix) {
+        return null;
+      }
+      const purchaseId = `recorded:${id}`;
+      const { rows } = await pool.query<Period>(
+        `SELECT state, expires_at AS "expiresAt" FROM entitlements
+         WHERE store = $1 AND purchase_id = $2`,
+        [reference.store, purchaseId],
       );
+      const recordedPeriod = rows[0];
+      const state = prefix === 'recorded' ? recordedPeriod?.state : prefix;
+      if (!state) {
+        return null;
+      }
+      return {
+        reference: { ...reference, purchaseId },
+        status: {
+          ...getCurrentPeriod(state, recordedPeriod, clock.getNow()),
+          replacedPurchaseId: null,
+          needsAcknowledgement: false,
+        },
+        hasAccountToken: () => true,
+      };
     },
     acknowledgePurchase: () => Promise.resolve(),
   };

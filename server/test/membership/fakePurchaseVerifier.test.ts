@@ -57,6 +57,20 @@ describe('the fake purchase verifier', () => {
     expect(await getMembershipState(user)).toBe(expectedState);
   });
 
+  it.each([
+    ['trial:1', 'expired:1', 'expired'],
+    ['active:1', 'expired:1', 'expired'],
+    ['expired:1', 'active:1', 'active'],
+    ['active:1', 'expired:2', 'active'],
+  ])('reports %s followed by %s as %s', async (firstToken, secondToken, expectedState) => {
+    const user = await createTestUser();
+    await submitGooglePurchase(user, firstToken);
+
+    const { body } = await submitGooglePurchase(user, secondToken);
+
+    expect(body.membershipState).toBe(expectedState);
+  });
+
   it('gives a token to the first user who submits it', async () => {
     await submitGooglePurchase(await createTestUser(), 'active:1');
 
