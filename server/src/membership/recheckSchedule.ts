@@ -25,7 +25,7 @@ export function calculateNextCheckAt(status: PurchaseStatus, now: Date): Date | 
   if (needsAcknowledgement) {
     return getRetryAt(now);
   }
-  const regularCheckAt = addHours(now, REGULAR_INTERVAL_HOURS);
+  const regularCheckAt = min([addHours(now, REGULAR_INTERVAL_HOURS), getTeamFormationCheckAt(now)]);
   switch (state) {
     case 'pending':
       return addHours(now, PENDING_INTERVAL_HOURS);
@@ -39,7 +39,7 @@ export function calculateNextCheckAt(status: PurchaseStatus, now: Date): Date | 
     case 'active': {
       // A store can report a subscription as active past expiresAt while it processes the renewal.
       const expiryCheckAt = expiresAt && expiresAt > now ? expiresAt : getRetryAt(now);
-      return min([regularCheckAt, expiryCheckAt, getTeamFormationCheckAt(now)]);
+      return min([regularCheckAt, expiryCheckAt]);
     }
   }
 }

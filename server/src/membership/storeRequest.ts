@@ -21,8 +21,10 @@ export async function sendStoreRequest(
     const text = await response.text();
     return { serviceName, status, body: text ? JSON.parse(text) : null };
   } catch (cause) {
-    const failure = status ? `answered ${status} without a JSON body` : 'did not answer';
-    throw new ApiError('serviceUnavailable', `${serviceName} ${failure}`, { cause });
+    // The message of a JSON error quotes the body, which can repeat the URL.
+    throw status
+      ? new ApiError('serviceUnavailable', `${serviceName} answered ${status} without a JSON body`)
+      : new ApiError('serviceUnavailable', `${serviceName} did not answer`, { cause });
   }
 }
 
