@@ -9,7 +9,7 @@ export const membership = {
   },
   storeNames: { apple: 'the App Store', google: 'Google Play' },
   offer: {
-    name: 'Monthly membership',
+    name: 'Membership',
     perMonth: 'per month',
     trialLength: {
       day_one: '{{count}} day',
