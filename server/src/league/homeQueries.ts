@@ -48,14 +48,15 @@ const HOME_SQL = `
         ) AS best_run
       ) AS "recentBestRuns",
       (SELECT coalesce(max(distance_micromiles), 0) FROM recent_runs) AS "longestDistanceMicromiles",
-      (SELECT weeks.id FROM weeks JOIN roster_slots ON roster_slots.week_id = weeks.id
-       WHERE weeks.id = $2 - 7 AND state <> 'final' AND user_id = $1 AND NOT is_reserved
+      (SELECT week_id FROM roster_slots
+       WHERE user_id = $1 AND NOT is_reserved
+         AND week_id = $2 - 7 AND week_id IS DISTINCT FROM latest_final_week.id
       ) AS "livePreviousWeekId",
       (SELECT week_id FROM roster_slots
-       WHERE week_id = (SELECT max(id) FROM weeks WHERE state = 'final')
-         AND user_id = $1 AND NOT is_reserved
+       WHERE user_id = $1 AND NOT is_reserved AND week_id = latest_final_week.id
       ) AS "recapWeekId"
-    FROM (SELECT) AS single_row LEFT JOIN (${OWN_MATCHUP_SQL}) ON true
+    FROM (SELECT max(id) AS id FROM weeks WHERE state = 'final') AS latest_final_week
+    LEFT JOIN (${OWN_MATCHUP_SQL}) ON true
   ) AS home`;
 
 /** Reads all of Home except the recap. A run is recent when it starts at `recentSince` or later. */

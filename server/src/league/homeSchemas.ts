@@ -22,11 +22,11 @@ const runTargetSchema = z
     kind: z
       .enum(['farther', 'faster', 'usual', 'firstMile'])
       .describe(
-        'farther and faster always take the lead; usual and firstMile are offered before the first run of a week',
+        "farther and faster always take the lead. Before the week's first run, usual or firstMile comes first; after it, usual appears only when it takes the lead",
       ),
     distanceMi: z.number().describe("A whole number of tenths in the caller's units"),
     paceSecPerMi: z.number().describe("A whole number of seconds in the caller's units"),
-    pointGain: pointsSchema.describe("What the run would add to the team's total"),
+    pointGain: pointsSchema.describe("The least that the run would add to the team's total"),
     takesLead: z.boolean(),
   })
   .meta({ id: 'RunTarget' });

@@ -10,13 +10,7 @@ import { getMatchup } from './matchupService.js';
 import { reportName } from './nameReportService.js';
 import { dismissRecap } from './recapService.js';
 
-// ISO 8601 has a year 0000, which PostgreSQL rejects.
-const requestedWeekIdSchema = weekIdSchema.refine(
-  (weekId) => !weekId.startsWith('0000'),
-  'must be in the year 0001 or later',
-);
-
-const weekParamsSchema = z.object({ weekId: requestedWeekIdSchema });
+const weekParamsSchema = z.object({ weekId: weekIdSchema });
 
 export const leagueRoutes: Route[] = [
   defineRoute(
@@ -78,7 +72,7 @@ export const leagueRoutes: Route[] = [
       summary: `List the caller's final weeks, ${HISTORY_PAGE_SIZE} to a page`,
       access: 'member',
       query: z.object({
-        cursor: requestedWeekIdSchema.optional().describe('nextCursor of the previous page'),
+        cursor: weekIdSchema.optional().describe('nextCursor of the previous page'),
       }),
       response: historyPageSchema,
     },

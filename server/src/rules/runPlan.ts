@@ -1,10 +1,6 @@
 import { convertMicromilesToMiles, convertMilesToMicromiles } from './arithmetic.js';
 import { calculatePaceSecPerMi, calculateRawScoreTenths, type RunMeasurement } from './rawScore.js';
-import {
-  isWithinDistanceAndPaceLimits,
-  MAX_PACE_SEC_PER_MI,
-  MIN_PACE_SEC_PER_MI,
-} from './runStatus.js';
+import { isWithinDistanceAndPaceLimits } from './runStatus.js';
 
 const UNITS_PER_MILE = { mi: 1, km: 1.609344 };
 
@@ -31,24 +27,6 @@ export function calculatePlanMicromiles(plan: RunPlan): number {
   return convertMilesToMicromiles(convertPlanToMiles(plan).distanceMi);
 }
 
-/** The qualifying plan nearest to a counted run. Rounding alone could cross a limit in km. */
-export function roundRunToPlan(run: RunMeasurement, unit: DistanceUnit): RunPlan {
-  const unitsPerMile = UNITS_PER_MILE[unit];
-  const tenthsPerMile = 10 * unitsPerMile;
-  const distanceTenths = Math.round(
-    convertMicromilesToMiles(run.distanceMicromiles) * tenthsPerMile,
-  );
-  const paceSec = Math.round(calculatePaceSecPerMi(run) / unitsPerMile);
-  // The additional second keeps a duration that is rounded down within the limit.
-  const minPaceSec = Math.ceil(MIN_PACE_SEC_PER_MI / unitsPerMile) + 1;
-  const maxPaceSec = Math.floor(MAX_PACE_SEC_PER_MI / unitsPerMile);
-  return {
-    unit,
-    distanceTenths: Math.max(distanceTenths, Math.ceil(tenthsPerMile)),
-    paceSec: Math.min(Math.max(paceSec, minPaceSec), maxPaceSec),
-  };
-}
-
 /**
  * The lowest raw score of a run that follows `plan`, whether its duration is rounded down or up to
  * whole seconds. It is 0 when either duration would not qualify.
@@ -61,4 +39,18 @@ export function calculatePlanScoreTenths(plan: RunPlan): number {
   return isWithinDistanceAndPaceLimits(fasterRun) && isWithinDistanceAndPaceLimits(slowerRun)
     ? calculateRawScoreTenths(slowerRun)
     : 0;
+}
+
+/** The qualifying plan that is nearest to `run`, which must itself qualify. */
+export function roundRunToPlan(run: RunMeasurement, unit: DistanceUnit): RunPlan {
+  const tenthsPerMile = 10 * UNITS_PER_MILE[unit];
+  const distanceTenths = Math.max(
+    Math.round(convertMicromilesToMiles(run.distanceMicromiles) * tenthsPerMile),
+    Math.ceil(tenthsPerMile),
+  );
+  const nearestPaceSec = Math.round(calculatePaceSecPerMi(run) / UNITS_PER_MILE[unit]);
+  // At a pace limit, the nearest whole second per kilometer can lie just outside it.
+  return [nearestPaceSec, nearestPaceSec + 1, nearestPaceSec - 1]
+    .map((paceSec) => ({ unit, distanceTenths, paceSec }))
+    .find((plan) => calculatePlanScoreTenths(plan) > 0)!;
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, addHours } from 'date-fns';
-import { addWeeks, getSeasonMonth } from '../../src/rules/weeks.js';
+import { addWeeks, getClosesAt, getSeasonMonth } from '../../src/rules/weeks.js';
+import { closeWeek } from '../../src/scheduler/closeWeek.js';
 import { createTestMember } from '../support/apiClient.js';
 import { buildRun, syncRuns } from '../support/runFixtures.js';
-import { clock, pool } from '../support/testServer.js';
+import { clock, dependencies, pool } from '../support/testServer.js';
 
 export const WEEK_ID = '2027-01-04';
 
@@ -86,6 +87,12 @@ export async function createMatchup(teamRawScores, opponentRawScores?) {
 
 export async function reserveSlot(member) {
   await pool.query('UPDATE roster_slots SET is_reserved = true WHERE user_id = $1', [member.id]);
+}
+
+/** Moves the clock to the week's closesAt and closes it. The following week is not opened. */
+export async function finalizeWeek(weekId = WEEK_ID) {
+  clock.setNow(getClosesAt(weekId));
+  await closeWeek(dependencies, weekId);
 }
 
 export async function getHome(member) {
