@@ -30,7 +30,7 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
 
 const useStyles = createThemedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  cell: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  cell: { flex: 1, alignSelf: 'flex-start', alignItems: 'center', gap: spacing.xs },
   label: { textAlign: 'center' },
   separator: { width: 1, height: 28, backgroundColor: palette.outline },
 }));

@@ -21,13 +21,14 @@ export function HistoryList({ query, placeholder }: HistoryListProps): ReactElem
   const { t } = useTranslation();
   const refreshControl = useSyncRefreshControl();
   const weeks = query.data ?? [];
+  const latestYear = weeks[0]?.weekId.slice(0, 4);
   return (
     <FlatList
       data={weeks}
       keyExtractor={(week) => week.weekId}
       renderItem={({ item: week, index }) => (
         <ListCardRow isFirst={index === 0} isLast={index === weeks.length - 1}>
-          <HistoryRow week={week} />
+          <HistoryRow week={week} showsYear={week.weekId.slice(0, 4) !== latestYear} />
         </ListCardRow>
       )}
       ListHeaderComponent={

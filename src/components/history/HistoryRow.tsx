@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { i18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { COLORS_BY_TONE, spacing } from '../../theme';
@@ -15,6 +16,7 @@ import { describeTotals } from '../matchup/matchupText';
 
 interface HistoryRowProps {
   week: HistoryWeek;
+  showsYear: boolean;
 }
 
 const COLORS_BY_RESULT = {
@@ -31,13 +33,14 @@ function describeOpponent({ opponentName, teamTotal }: HistoryWeek): string {
 }
 
 /** Opens the week's matchup. A week without a team has none. */
-export function HistoryRow({ week }: HistoryRowProps): ReactElement {
+export function HistoryRow({ week, showsYear }: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatWeekId } = useDateFormatters();
+  const isNarrowLayout = useIsNarrowLayout();
+  const { formatWeekId, formatWeekIdWithYear } = useDateFormatters();
   const { weekId, result, teamTotal, opponentTotal } = week;
   const title = describeOpponent(week);
-  const date = formatWeekId(weekId);
+  const date = showsYear ? formatWeekIdWithYear(weekId) : formatWeekId(weekId);
   const totals = teamTotal === null ? null : describeTotals(teamTotal, opponentTotal);
   const adjusted = formatPoints(week.adjusted);
   const hasRun = week.bestRaw > 0;
@@ -61,14 +64,18 @@ export function HistoryRow({ week }: HistoryRowProps): ReactElement {
       <View style={styles.description}>
         <AppText variant="rowTitle">{title}</AppText>
         <AppText variant="caption" color="textCaption">
-          {totals === null ? date : t('history.week.dateAndTotals', { date, totals })}
+          {totals === null ? date : [date, totals].join(isNarrowLayout ? '\n' : ' · ')}
         </AppText>
       </View>
       <View style={styles.ownScore}>
-        <AppText variant="statistic" color={hasRun ? 'textPrimary' : 'textCaption'}>
+        <AppText
+          variant="statistic"
+          maxFontSizeMultiplier={1.5}
+          color={hasRun ? 'textPrimary' : 'textCaption'}
+        >
           {hasRun ? adjusted : MISSING_VALUE}
         </AppText>
-        <AppText variant="caption" color="textCaption">
+        <AppText variant="caption" color="textCaption" maxFontSizeMultiplier={1.3}>
           {t(hasRun ? 'history.week.ownScore' : 'history.week.noRun')}
         </AppText>
       </View>

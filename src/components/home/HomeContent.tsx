@@ -24,31 +24,29 @@ interface HomeContentProps {
 export function HomeContent({ home }: HomeContentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatLongWeekId, formatWeekdayTime } = useDateFormatters();
+  const { formatWeekdayTime } = useDateFormatters();
   // Only a cached response can describe a week that has ended.
   const hasWeekEnded = useHasPassed(home.runDeadlineAt);
   const { team, bestRun, baselineWeek, previousWeek, recap } = home;
+  const isOnBreak = home.isParticipationPaused && team === null;
   return (
     <>
       {team ? <MatchupCard home={home} team={team} /> : <NoTeamCard home={home} />}
-      {hasWeekEnded ? (
+      {hasWeekEnded && (
         <Notice
           tone="warning"
           icon="time-outline"
           title={t('home.weekEnded.title')}
           message={t('home.weekEnded.message')}
         />
-      ) : (
-        <StatusCard home={home} />
       )}
+      {!hasWeekEnded && !isOnBreak && <StatusCard home={home} />}
       <RejectedRunsNotice />
       {team && home.isParticipationPaused && (
         <Card variant="list">
           <SettingsRow
             icon="pause"
-            label={t('home.break.upcomingTitle', {
-              date: formatLongWeekId(home.nextAssignmentWeekId),
-            })}
+            label={t('home.break.upcomingTitle')}
             caption={t('home.break.upcomingMessage')}
             onPress={() => navigation.navigate('Participation')}
           />

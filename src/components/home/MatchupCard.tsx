@@ -10,14 +10,20 @@ import { GapBar, type GapBarColors } from '../charts/GapBar';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
-import { describeMargin, describeTeamTotal } from '../matchup/matchupText';
-import { TeamTotal } from '../matchup/TeamTotal';
+import { describeMargin, describeScoreboard } from '../matchup/matchupText';
+import { Scoreboard, type ScoreboardColors } from '../matchup/Scoreboard';
 import { WeekCard } from './WeekCard';
 
 interface MatchupCardProps {
   home: Home;
   team: HomeTeam;
 }
+
+const SCOREBOARD_COLORS: ScoreboardColors = {
+  teamName: 'primaryOnGradient',
+  teamTotal: 'textOnGradient',
+  opponent: 'opponentOnGradient',
+};
 
 const GAP_BAR_COLORS: GapBarColors = {
   track: 'trackOnGradient',
@@ -33,28 +39,19 @@ export function MatchupCard({ home, team }: MatchupCardProps): ReactElement {
   const { weekId, opponent, margin } = home;
   const marginText = describeMargin(margin, { isFinal: false });
   const scoringRunsText = t('home.scoringRuns', { count: team.scoringRunCount });
-  const summary = joinLabelParts([
-    describeTeamTotal(team),
-    opponent && describeTeamTotal(opponent),
-    marginText,
-    scoringRunsText,
-  ]);
+  const summary = joinLabelParts([describeScoreboard(team, opponent), marginText, scoringRunsText]);
   return (
     <Touchable
       label={t('home.matchupLabel', { summary })}
       onPress={() => navigation.navigate('Matchup', { weekId })}
     >
       <WeekCard home={home}>
-        <View style={styles.totals}>
-          <TeamTotal
-            team={team}
-            textAlign="left"
-            color="primaryOnGradient"
-            totalColor="textOnGradient"
-            totalVariant={isNarrowLayout ? 'largeTitle' : 'headline'}
-          />
-          {opponent && <TeamTotal team={opponent} textAlign="right" color="opponentOnGradient" />}
-        </View>
+        <Scoreboard
+          team={team}
+          opponent={opponent}
+          colors={SCOREBOARD_COLORS}
+          teamTotalVariant={isNarrowLayout ? 'largeTitle' : 'headline'}
+        />
         {margin === null ? (
           <AppText variant="rowTitle" color="opponentOnGradient">
             {marginText}
@@ -77,7 +74,6 @@ export function MatchupCard({ home, team }: MatchupCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  scoringRuns: { flex: 1 },
+  scoringRuns: { flex: 1, marginRight: spacing.xs },
 });

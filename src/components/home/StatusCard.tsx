@@ -56,7 +56,7 @@ export function StatusCard({ home }: StatusCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.lg },
+  card: { gap: spacing.sm, paddingVertical: spacing.lg },
   heading: { letterSpacing: 0.8, textTransform: 'uppercase' },
   teamNeed: { fontWeight: '600' },
   deadlines: { marginTop: spacing.xs },

@@ -21,7 +21,7 @@ interface RosterRowProps {
   onReport: (displayName: string) => void;
 }
 
-const INITIAL_COLORS = { text: 'textPrimary', fill: 'trackBackground' } as const;
+const INITIAL_COLORS = { text: 'textPrimary', fill: 'outline' } as const;
 
 function getInitial(displayName: string | null): string {
   const [firstGrapheme = MISSING_VALUE] = splitGraphemes(displayName ?? '');
@@ -72,7 +72,7 @@ export function RosterRow({ slot, isWeekFinal, onReport }: RosterRowProps): Reac
         {!isNarrowLayout && <LetterDisc letter={getInitial(displayName)} colors={INITIAL_COLORS} />}
         <View style={styles.description}>
           <View style={styles.nameRow}>
-            <AppText variant="rowTitle" style={styles.name}>
+            <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
               {name}
             </AppText>
             {isSelf && <Badge label={t('matchup.roster.self')} tone="emphatic" />}

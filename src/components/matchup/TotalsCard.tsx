@@ -9,11 +9,17 @@ import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Separator } from '../common/Separator';
 import { describeMargin, describeProjection } from './matchupText';
-import { TeamTotal } from './TeamTotal';
+import { Scoreboard, type ScoreboardColors } from './Scoreboard';
 
 interface TotalsCardProps {
   matchup: Matchup;
 }
+
+const SCOREBOARD_COLORS: ScoreboardColors = {
+  teamName: 'primaryText',
+  teamTotal: 'primaryText',
+  opponent: 'opponent',
+};
 
 const GAP_BAR_COLORS: GapBarColors = {
   track: 'trackBackground',
@@ -28,12 +34,9 @@ export function TotalsCard({ matchup }: TotalsCardProps): ReactElement {
   const isFinal = matchup.weekState === 'final';
   return (
     <Card style={styles.card}>
-      <View style={styles.totals}>
-        <TeamTotal team={team} textAlign={opponent ? 'left' : 'center'} color="primaryText" />
-        {opponent && <TeamTotal team={opponent} textAlign="right" color="opponent" />}
-      </View>
+      <Scoreboard team={team} opponent={opponent} colors={SCOREBOARD_COLORS} />
       {margin !== null && <GapBar margin={margin} colors={GAP_BAR_COLORS} />}
-      <View style={styles.marginRow}>
+      <View style={[styles.marginRow, opponent && styles.centered]}>
         {isFinal && (
           <Badge
             label={t('matchup.final')}
@@ -56,14 +59,13 @@ export function TotalsCard({ matchup }: TotalsCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.lg },
-  totals: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   marginRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.sm,
   },
+  centered: { justifyContent: 'center' },
   projection: { gap: spacing.md, marginTop: spacing.xs },
   projectionText: { textAlign: 'center' },
 });

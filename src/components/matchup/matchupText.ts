@@ -1,9 +1,16 @@
 import { i18n } from '../../i18n';
 import type { Matchup, MatchupTeam } from '../../types/api';
+import { joinLabelParts } from '../../utils/joinLabelParts';
 import { formatPoints } from '../../utils/measurementFormat';
 
-export function describeTeamTotal({ name, total }: Pick<MatchupTeam, 'name' | 'total'>): string {
-  return i18n.t('matchup.teamTotal', { name, total: formatPoints(total) });
+export type TeamScore = Pick<MatchupTeam, 'name' | 'total'>;
+
+function describeTeamScore({ name, total }: TeamScore): string {
+  return i18n.t('matchup.teamScore', { name, total: formatPoints(total) });
+}
+
+export function describeScoreboard(team: TeamScore, opponent: TeamScore | null): string {
+  return joinLabelParts([describeTeamScore(team), opponent && describeTeamScore(opponent)]);
 }
 
 export function describeTotals(teamTotal: number, opponentTotal: number | null): string {

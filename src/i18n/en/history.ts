@@ -16,7 +16,6 @@ export const history = {
     opponent: 'vs {{name}}',
     noOpponent: 'No opponent',
     noTeam: 'No team',
-    dateAndTotals: '{{date}} · {{totals}}',
     ownScore: 'Your score',
     ownScoreLabel: 'Your score {{adjusted}}',
     noRun: 'Week off',

@@ -23,8 +23,8 @@ export const home = {
     title: "You're on a break",
     message: 'Your baseline is kept. Come back whenever you feel ready.',
     manage: 'Manage your break',
-    upcomingTitle: 'Your break starts {{date}}',
-    upcomingMessage: 'Until then, your runs still count for the team.',
+    upcomingTitle: 'Your break is coming up',
+    upcomingMessage: 'Until then, your runs still count.',
   },
   status: {
     teamHeading: 'What your team needs',
@@ -75,7 +75,7 @@ export const home = {
     'Your first three weeks with a run set your baseline. After that, you get a handicap.',
   previousWeek: {
     title: "Last week isn't final yet",
-    message: 'Its runs can still sync until {{syncDeadline}}.',
+    message: 'Sync its runs by {{syncDeadline}}.',
   },
   recap: {
     title: 'Recap: week of {{date}}',
@@ -101,5 +101,5 @@ export const home = {
     handicapUnchanged: 'Your handicap stays at {{handicap}}.',
     monthRecord: "Your team's month: {{winCount}} won, {{lossCount}} lost, {{tieCount}} tied.",
   },
-  scoringGuideMessage: 'Points, baselines and handicaps in a minute.',
+  scoringGuideMessage: 'Points, baselines and handicaps',
 } as const;

@@ -2,7 +2,7 @@ export const matchup = {
   title: 'Matchup',
   noOpponent: 'No opponent this week',
   final: 'Final',
-  teamTotal: '{{name}} {{total}}',
+  teamScore: '{{name}} {{total}}',
   totals: '{{teamTotal}} to {{opponentTotal}}',
   unopposedTotal: 'Team total {{teamTotal}}',
   margin: {
@@ -15,7 +15,7 @@ export const matchup = {
   projection: 'If everyone runs their usual: {{teamTotal}} to {{opponentTotal}}',
   closing: {
     title: 'This week is closing',
-    message: 'Its runs still count if they sync by {{syncDeadline}}.',
+    message: 'Runs must sync by {{syncDeadline}} to count.',
   },
   notFound: {
     title: 'No matchup for this week',

@@ -28,8 +28,8 @@ export const scoring = {
   handicap: {
     title: 'A handicap evens it out',
     message:
-      'Your baseline is the average best score of your last six weeks with a run. After three such weeks we add a handicap, so beating your own usual matters more than being fast.',
-    example: 'Handicap = 80% of (200 − baseline), never below 0',
+      'Your baseline is the average best score of your last six weeks with a run. After three such weeks we add a handicap, so beating your own usual matters more than being fast. It is never below 0.',
+    example: 'Handicap = 80% of (200 − baseline)',
   },
   teamTotal: {
     title: 'The best four make the total',
