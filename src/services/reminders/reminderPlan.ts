@@ -1,5 +1,6 @@
-import { tz, TZDate } from '@date-fns/tz';
-import { add } from 'date-fns/add';
+// Unlike @date-fns/tz, date-fns-tz needs no Intl polyfill on Hermes.
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { addDays } from 'date-fns/addDays';
 import { addWeeks } from 'date-fns/addWeeks';
 import { formatISO } from 'date-fns/formatISO';
@@ -10,7 +11,13 @@ import { i18n } from '../../i18n';
 import type { Home, User } from '../../types/api';
 import { isMember } from '../../utils/membership';
 
-type ReminderKind = 'run' | 'sync' | 'result' | 'trialEnd';
+interface LocalReminder {
+  kind: 'run' | 'sync' | 'result' | 'trialEnd';
+  /** Distinguishes the reminders of one kind. */
+  key: string;
+  /** A Date whose local fields are the wall-clock time in the profile's zone. */
+  localTime: Date;
+}
 
 /** Relative to the current week. The previous week's result can still be pending. */
 const WEEK_OFFSETS = [-1, 0, 1, 2, 3, 4];
@@ -22,28 +29,22 @@ const MORNING_HOUR = 8;
 const EVENING_HOUR = 19;
 const NIGHT_HOUR = 21;
 
-/** From a week's Monday, 00:00 UTC. The server closes it at 12:00 and needs a moment to score it. */
-const RESULT_DELAY = { weeks: 1, hours: 12, minutes: 15 };
+/** The server closes a week on the next Monday at 12:00 UTC, and then needs time to score it. */
+const RESULT_TIME_UTC = '12:15:00Z';
 
-function buildReminder(kind: ReminderKind, key: string, triggerAt: Date): Reminder {
-  return {
-    id: `${kind}:${key}`,
-    triggerAt: new Date(triggerAt.getTime()),
-    title: i18n.t(`reminders.notifications.${kind}.title`),
-    body: i18n.t(`reminders.notifications.${kind}.body`),
-  };
+function formatWeekId(localMonday: Date): string {
+  return formatISO(localMonday, { representation: 'date' });
 }
 
-/** The wall-clock `hours`, `dayOffset` calendar days after `date`, in the zone of `date`. */
-function getLocalTime(date: TZDate, dayOffset: number, hours: number): Date {
-  return set(addDays(date, dayOffset), { hours, minutes: 0, seconds: 0, milliseconds: 0 });
+function getLocalTime(localDate: Date, dayOffset: number, hours: number): Date {
+  return set(addDays(localDate, dayOffset), { hours, minutes: 0, seconds: 0, milliseconds: 0 });
 }
 
-function deferToDaytime(time: TZDate): Date {
-  if (time.getHours() < MORNING_HOUR) {
-    return getLocalTime(time, 0, MORNING_HOUR);
+function deferToDaytime(localTime: Date): Date {
+  if (localTime.getHours() < MORNING_HOUR) {
+    return getLocalTime(localTime, 0, MORNING_HOUR);
   }
-  return time.getHours() >= NIGHT_HOUR ? getLocalTime(time, 1, MORNING_HOUR) : time;
+  return localTime.getHours() >= NIGHT_HOUR ? getLocalTime(localTime, 1, MORNING_HOUR) : localTime;
 }
 
 function isTeamExpected(weekId: string, user: User, home: Home): boolean {
@@ -57,28 +58,49 @@ function isTeamExpected(weekId: string, user: User, home: Home): boolean {
   return !user.isParticipationPaused && (home.team !== null || weekId >= home.nextAssignmentWeekId);
 }
 
-function planWeekReminders(localMonday: TZDate, user: User, home: Home): Reminder[] {
-  const weekId = formatISO(localMonday, { representation: 'date' });
+function planWeekReminders(localMonday: Date, user: User, home: Home): LocalReminder[] {
+  const weekId = formatWeekId(localMonday);
   if (!isTeamExpected(weekId, user, home)) {
     return [];
   }
-  const resultAt = add(weekId, RESULT_DELAY, { in: tz('UTC') }).withTimeZone(user.timeZone);
-  const runAt = getLocalTime(localMonday, SATURDAY_OFFSET, MORNING_HOUR);
-  const hasCountedRun = weekId === home.weekId && home.bestRun !== null;
-  return [
-    ...(hasCountedRun ? [] : [buildReminder('run', weekId, runAt)]),
-    buildReminder('sync', weekId, getLocalTime(localMonday, SUNDAY_OFFSET, EVENING_HOUR)),
-    buildReminder('result', weekId, deferToDaytime(resultAt)),
+  const resultAt = new Date(`${formatWeekId(addWeeks(localMonday, 1))}T${RESULT_TIME_UTC}`);
+  const reminders: LocalReminder[] = [
+    {
+      kind: 'run',
+      key: weekId,
+      localTime: getLocalTime(localMonday, SATURDAY_OFFSET, MORNING_HOUR),
+    },
+    {
+      kind: 'sync',
+      key: weekId,
+      localTime: getLocalTime(localMonday, SUNDAY_OFFSET, EVENING_HOUR),
+    },
+    {
+      kind: 'result',
+      key: weekId,
+      localTime: deferToDaytime(toZonedTime(resultAt, user.timeZone)),
+    },
   ];
+  const hasCountedRun = weekId === home.weekId && home.bestRun !== null;
+  return hasCountedRun ? reminders.filter(({ kind }) => kind !== 'run') : reminders;
 }
 
-function planTrialReminders({ membershipState, trialEndsAt, timeZone }: User): Reminder[] {
+function planTrialReminders({ membershipState, trialEndsAt, timeZone }: User): LocalReminder[] {
   if (membershipState !== 'trial' || trialEndsAt === null) {
     return [];
   }
-  const localTrialEnd = new TZDate(trialEndsAt, timeZone);
-  const triggerAt = getLocalTime(localTrialEnd, -TRIAL_NOTICE_DAY_COUNT, MORNING_HOUR);
-  return [buildReminder('trialEnd', trialEndsAt, triggerAt)];
+  const localTrialEnd = toZonedTime(trialEndsAt, timeZone);
+  const localTime = getLocalTime(localTrialEnd, -TRIAL_NOTICE_DAY_COUNT, MORNING_HOUR);
+  return [{ kind: 'trialEnd', key: trialEndsAt, localTime }];
+}
+
+function buildReminder({ kind, key, localTime }: LocalReminder, timeZone: string): Reminder {
+  return {
+    id: `${kind}:${key}`,
+    triggerAt: fromZonedTime(localTime, timeZone),
+    title: i18n.t(`reminders.notifications.${kind}.title`),
+    body: i18n.t(`reminders.notifications.${kind}.body`),
+  };
 }
 
 /** Plans several weeks ahead, because nothing reschedules while the app stays closed. */
@@ -86,9 +108,11 @@ export function planReminders(user: User, home: Home, now: Date): Reminder[] {
   if (!isMember(user)) {
     return [];
   }
-  const localMonday = startOfISOWeek(new TZDate(now, user.timeZone));
+  const localMonday = startOfISOWeek(toZonedTime(now, user.timeZone));
   const weekReminders = WEEK_OFFSETS.flatMap((weekOffset) =>
     planWeekReminders(addWeeks(localMonday, weekOffset), user, home),
   );
-  return [...weekReminders, ...planTrialReminders(user)].filter(({ triggerAt }) => triggerAt > now);
+  return [...weekReminders, ...planTrialReminders(user)]
+    .map((localReminder) => buildReminder(localReminder, user.timeZone))
+    .filter(({ triggerAt }) => triggerAt > now);
 }

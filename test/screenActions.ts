@@ -1,0 +1,32 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { renderApp } from './renderApp';
+
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function typeText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function openYouTab() {
+  fireEvent.press(await screen.findByLabelText('You'));
+}
+
+export function restartApp(environment) {
+  screen.unmount();
+  return renderApp(environment);
+}
+
+/** Calls the listeners of the preset's AppState mock that are still subscribed. */
+export async function emitAppState(appState) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter(
+    ([eventName], index) =>
+      eventName === 'change' && results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => activeCalls.forEach(([, listener]) => listener(appState)));
+}
