@@ -18,7 +18,12 @@ import { useAdapters, useSessionManager, useUserSession } from './appContexts';
 
 export function useUserQuery(): UseQueryResult<User> {
   const { http } = useUserSession();
-  return useQuery({ queryKey: queryKeys.user, queryFn: () => fetchUser(http) });
+  return useQuery({
+    queryKey: queryKeys.user,
+    queryFn: () => fetchUser(http),
+    // The cache is saved with a delay, so a restored user can look fresh and lack the last update.
+    refetchOnMount: 'always',
+  });
 }
 
 /** The signed-in user, from the cache. The navigator loads it before it shows any screen. */
@@ -35,7 +40,7 @@ export function useUser(): User {
   return user;
 }
 
-export function useUserMutation<Update>(
+function useUserMutation<Update>(
   saveUpdate: (http: AxiosInstance, update: Update) => Promise<User>,
 ): UseMutationResult<User, Error, Update> {
   const { http, queryClient } = useUserSession();

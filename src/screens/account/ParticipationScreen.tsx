@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -17,13 +17,12 @@ import { playSuccessHaptic } from '../../utils/haptics';
 export function ParticipationScreen(): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'you.participation' });
   const { isParticipationPaused, nextAssignmentWeekId } = useUser();
-  const { refetch: refetchUser } = useUserQuery();
   const mutation = useParticipationMutation();
   const state = isParticipationPaused ? 'paused' : 'active';
   const date = useDateFormatters().formatLongWeekId(nextAssignmentWeekId);
 
-  // The effective date moves when the server opens a week, so the cached one can be out of date.
-  useEffect(() => void refetchUser(), [refetchUser]);
+  // Refetches the user, because the effective date moves when the server opens a week.
+  useUserQuery();
 
   function toggleParticipation(): void {
     mutation.mutate(
