@@ -13,22 +13,25 @@ export interface TimeZoneOption {
   searchTerms: string[];
 }
 
-const TIME_ZONE_OPTIONS: TimeZoneOption[] = rawTimeZones.map((zone) => ({
-  name: zone.name,
-  aliases: zone.group,
-  title: `${extractCityName(zone.name)}, ${zone.countryName}`,
-  subtitle: zone.alternativeName,
-  searchTerms: [
-    ...zone.group,
-    ...zone.mainCities,
-    zone.countryName,
-    zone.alternativeName,
-    zone.abbreviation,
-  ],
-}));
+const TIME_ZONE_OPTIONS: TimeZoneOption[] = rawTimeZones
+  .map((zone) => ({
+    name: zone.name,
+    aliases: zone.group,
+    title: formatTitle(zone.name, zone.countryName),
+    subtitle: zone.alternativeName,
+    searchTerms: [
+      ...zone.group,
+      ...zone.mainCities,
+      zone.countryName,
+      zone.alternativeName,
+      zone.abbreviation,
+    ],
+  }))
+  .sort((first, second) => (first.title < second.title ? -1 : 1));
 
-function extractCityName(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+function formatTitle(timeZone: string, countryName: string): string {
+  const cityName = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return cityName === countryName ? cityName : `${cityName}, ${countryName}`;
 }
 
 /** Lowercase words without accents or punctuation: "São_Paulo" gives ["sao", "paulo"]. */

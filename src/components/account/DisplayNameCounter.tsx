@@ -12,7 +12,7 @@ const MAX_LENGTH = 24;
 
 export function DisplayNameCounter({ displayName }: DisplayNameCounterProps): ReactElement {
   const { t } = useTranslation();
-  const length = countGraphemes(displayName.trim());
+  const length = countGraphemes(displayName.trim().replace(/\s+/g, ' '));
   return (
     <AppText variant="footnote" color={length > MAX_LENGTH ? 'errorText' : 'textCaption'}>
       {t('profile.displayName.counter', { length, maxLength: MAX_LENGTH })}

@@ -32,7 +32,7 @@ export function HelpLinks(): ReactElement {
           key={pageName}
           icon={icon}
           label={t(`common.webPages.${pageName}`)}
-          isExternal
+          trailingIcon="open-outline"
           onPress={() => openWebPage(pageName)}
         />
       ))}

@@ -23,7 +23,7 @@ export function MembershipSettings(): ReactElement {
           icon="card"
           label={t('you.membership.manage')}
           caption={caption}
-          isExternal
+          trailingIcon="open-outline"
           onPress={() => manageMutation.mutate()}
         />
       </SettingsGroup>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../hooks/accountHooks';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme';
 import { findTimeZoneOption } from '../../utils/timeZones';
@@ -14,10 +15,11 @@ export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { displayName, units, timeZone, authProvider } = useUser();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Card>
       <View style={styles.row}>
-        <IconDisc icon="person" size={56} />
+        {!isNarrowLayout && <IconDisc icon="person" size={56} />}
         <View style={styles.text}>
           <AppText variant="title">{displayName}</AppText>
           <AppText variant="footnote" color="textSecondary">

@@ -15,8 +15,7 @@ interface RowContentProps {
 }
 
 interface SettingsRowProps extends RowContentProps {
-  /** The row leaves the app. */
-  isExternal?: boolean;
+  trailingIcon?: IconName | null;
   onPress: () => void;
 }
 
@@ -51,18 +50,14 @@ function RowContent({
 }
 
 export function SettingsRow({
-  isExternal = false,
+  trailingIcon = 'chevron-forward',
   onPress,
   ...content
 }: SettingsRowProps): ReactElement {
   return (
     <Touchable label={joinLabelParts([content.label, content.caption ?? null])} onPress={onPress}>
       <RowContent {...content}>
-        <Icon
-          name={isExternal ? 'open-outline' : 'chevron-forward'}
-          size={18}
-          color="textCaption"
-        />
+        {trailingIcon && <Icon name={trailingIcon} size={18} color="textCaption" />}
       </RowContent>
     </Touchable>
   );

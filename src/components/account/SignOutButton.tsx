@@ -37,7 +37,7 @@ export function SignOutButton({ variant = 'text' }: SignOutButtonProps): ReactEl
       {variant === 'text' ? (
         <Button label={label} variant="text" isCompact onPress={requestSignOut} />
       ) : (
-        <SettingsRow icon="log-out" label={label} onPress={requestSignOut} />
+        <SettingsRow icon="log-out" label={label} trailingIcon={null} onPress={requestSignOut} />
       )}
       <ConfirmDialog
         isVisible={isWarningVisible}

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../hooks/accountHooks';
 import { useHomeQuery } from '../../hooks/leagueHooks';
 import { useReminderSettings } from '../../hooks/reminderHooks';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -39,7 +40,7 @@ export function ReminderOfferCard(): ReactElement | null {
         {membershipState === 'trial' && ` ${t('reminders.offer.trialMessage')}`}
       </AppText>
       {error && <ErrorNotice message={getErrorMessage(error)} />}
-      <View>
+      <View style={styles.actions}>
         <Button label={t('reminders.offer.accept')} isCompact onPress={acceptOffer} />
         <Button
           label={t('reminders.offer.decline')}
@@ -51,3 +52,7 @@ export function ReminderOfferCard(): ReactElement | null {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginBottom: -spacing.md },
+});

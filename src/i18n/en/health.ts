@@ -1,5 +1,5 @@
 export const health = {
-  consentTitle: 'Count your runs from {{storeName}}',
+  consentTitle: 'Count your runs\nfrom {{storeName}}',
   consentParagraph:
     "Relay Five records nothing itself. It scores the runs that your watch or running app saves to {{storeName}}. Typed-in runs don't count.",
   consentStatement:

@@ -1,6 +1,6 @@
 export const reminders = {
   title: 'Reminders',
-  summary: 'Run, sync and result',
+  summary: 'Weekend nudges and results',
   offer: {
     title: 'Never miss a week',
     message:

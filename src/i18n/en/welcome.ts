@@ -1,8 +1,8 @@
 export const welcome = {
-  pitch: 'A weekly team league for the runs you already record.',
+  pitch: 'A weekly team league for the runs you already record, wherever you are.',
   team: {
     title: 'Five runners, one result',
-    description: 'Run anywhere, any time. Your best run of the week scores for the team.',
+    description: 'Run when it suits you. Your best run of the week scores for the team.',
   },
   handicap: {
     title: 'Every pace counts',

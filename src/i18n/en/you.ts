@@ -38,7 +38,7 @@ export const you = {
     },
     paused: {
       summary: 'On a break',
-      title: "You're on a break",
+      title: 'Your break is set',
       message: "You finish any matchup you're already in, and join no new one until you're back.",
       dateTitle: 'Rejoin from {{date}}',
       dateDescription: "Come back now and you're in line for that week's teams.",

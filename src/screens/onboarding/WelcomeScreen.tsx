@@ -6,13 +6,14 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { Notice } from '../../components/common/Notice';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SignInButton } from '../../components/onboarding/SignInButton';
 import { WelcomePitch } from '../../components/onboarding/WelcomePitch';
 import { useSignIn } from '../../hooks/useSignIn';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { SCREEN_MARGIN, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 interface WelcomeScreenProps {
   hasSessionExpired: boolean;
@@ -28,7 +29,7 @@ export function WelcomeScreen({ hasSessionExpired }: WelcomeScreenProps): ReactE
       <ScrollContent>
         <WelcomePitch />
       </ScrollContent>
-      <View style={styles.actions}>
+      <ScreenFooter>
         {hasSessionExpired && !failure && (
           <Notice tone="neutral" icon="time-outline" message={t('welcome.sessionExpired')} />
         )}
@@ -50,16 +51,18 @@ export function WelcomeScreen({ hasSessionExpired }: WelcomeScreenProps): ReactE
             onPress={() => void signIn(provider)}
           />
         ))}
-        <AppText variant="caption" color="textCaption" style={styles.agreement}>
-          {t('welcome.agreement')}
-        </AppText>
-      </View>
-      <LegalLinks />
+        <View style={styles.legal}>
+          <AppText variant="caption" color="textCaption" style={styles.agreement}>
+            {t('welcome.agreement')}
+          </AppText>
+          <LegalLinks />
+        </View>
+      </ScreenFooter>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
-  agreement: { marginTop: spacing.xs, textAlign: 'center' },
+  legal: { marginTop: spacing.xs, marginBottom: -spacing.md },
+  agreement: { textAlign: 'center' },
 });
