@@ -15,6 +15,7 @@ CREATE TABLE teams (
 
 -- One row per team and week, from that team's side. An ordinary matchup is two rows that name
 -- each other; a one-sided matchup is a single row. Totals and result are written at the close.
+-- A team has a row in every week from its first to the end of its month, even without members.
 CREATE TABLE matchups (
   week_id date NOT NULL REFERENCES weeks,
   team_id uuid NOT NULL REFERENCES teams,

@@ -2,29 +2,56 @@ interface HasBaseline {
   baselineTenths: number;
 }
 
-/** Binary search for the first item whose baseline is at least `baselineTenths`. */
-function findLowerBound(sortedItems: readonly HasBaseline[], baselineTenths: number): number {
+interface BaselineBucket<Item> extends HasBaseline {
+  /** In reverse order, so that pop() returns the first item. */
+  items: Item[];
+}
+
+/**
+ * One bucket for each distinct baseline, in ascending order. There are only a few thousand
+ * baselines, so the cost of removing an item does not grow with the league.
+ */
+function groupIntoBuckets<Item extends HasBaseline>(
+  items: readonly Item[],
+): BaselineBucket<Item>[] {
+  const buckets: BaselineBucket<Item>[] = [];
+  for (const item of items
+    .toReversed()
+    .sort((left, right) => left.baselineTenths - right.baselineTenths)) {
+    const lastBucket = buckets.at(-1);
+    if (lastBucket?.baselineTenths === item.baselineTenths) {
+      lastBucket.items.push(item);
+    } else {
+      buckets.push({ baselineTenths: item.baselineTenths, items: [item] });
+    }
+  }
+  return buckets;
+}
+
+/** Binary search. `buckets` must not be empty. */
+function findNearestIndex(buckets: readonly HasBaseline[], baselineTenths: number): number {
   let lowIndex = 0;
-  let highIndex = sortedItems.length;
+  let highIndex = buckets.length - 1;
   while (lowIndex < highIndex) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (sortedItems[middleIndex]!.baselineTenths < baselineTenths) {
-      lowIndex = middleIndex + 1;
-    } else {
+    const midpointTenths =
+      (buckets[middleIndex]!.baselineTenths + buckets[middleIndex + 1]!.baselineTenths) / 2;
+    if (baselineTenths <= midpointTenths) {
       highIndex = middleIndex;
+    } else {
+      lowIndex = middleIndex + 1;
     }
   }
   return lowIndex;
 }
 
-/** Of several items with the nearest baseline, the first. `sortedItems` must not be empty. */
-function findNearestIndex(sortedItems: readonly HasBaseline[], baselineTenths: number): number {
-  const higherIndex = findLowerBound(sortedItems, baselineTenths);
-  const higherTenths = sortedItems[higherIndex]?.baselineTenths ?? Infinity;
-  const lowerTenths = sortedItems[higherIndex - 1]?.baselineTenths ?? -Infinity;
-  return higherTenths - baselineTenths <= baselineTenths - lowerTenths
-    ? higherIndex
-    : findLowerBound(sortedItems, lowerTenths);
+function removeNearestItem<Item>(buckets: BaselineBucket<Item>[], baselineTenths: number): Item {
+  const bucketIndex = findNearestIndex(buckets, baselineTenths);
+  const { items } = buckets[bucketIndex]!;
+  if (items.length === 1) {
+    buckets.splice(bucketIndex, 1);
+  }
+  return items.pop()!;
 }
 
 /** Each item of the shorter list, in order, takes the nearest unmatched item of the other list. */
@@ -35,11 +62,6 @@ export function matchByNearestBaseline<Left extends HasBaseline, Right extends H
   if (leftItems.length > rightItems.length) {
     return matchByNearestBaseline(rightItems, leftItems).map(([right, left]) => [left, right]);
   }
-  const unmatchedItems = rightItems.toSorted(
-    (first, second) => first.baselineTenths - second.baselineTenths,
-  );
-  return leftItems.map((left) => {
-    const [right] = unmatchedItems.splice(findNearestIndex(unmatchedItems, left.baselineTenths), 1);
-    return [left, right!];
-  });
+  const unmatchedBuckets = groupIntoBuckets(rightItems);
+  return leftItems.map((left) => [left, removeNearestItem(unmatchedBuckets, left.baselineTenths)]);
 }

@@ -87,6 +87,9 @@ function findCheapestPairing(
     }
     let cheapest: Pairing = { matchups: [], cost: Infinity };
     for (const { matchup, usedMask } of listChoices(remainingMask)) {
+      if (matchup.cost >= cheapest.cost) {
+        continue;
+      }
       const rest = pairRemainingTeams(remainingMask & ~usedMask);
       if (matchup.cost + rest.cost < cheapest.cost) {
         cheapest = { matchups: [matchup, ...rest.matchups], cost: matchup.cost + rest.cost };

@@ -129,10 +129,10 @@ describe('an account deletion', () => {
     expect(await listSlots(WEEK_2)).toMatchObject([{ userId: teammate.id }]);
   });
 
-  it('gets no slot when openWeek starts before it commits', async () => {
+  it('leaves the user out of an openWeek that starts before the deletion commits', async () => {
     const [member, teammate] = await startLeague(2);
     const unblockWrites = await blockWrites('runs');
-    const deletion = deleteAccount(member);
+    const deletion = pool.query('DELETE FROM users WHERE id = $1', [member.id]);
     await waitForBlockedConnections(1);
 
     clock.setNow(getOpensAt(WEEK_2));

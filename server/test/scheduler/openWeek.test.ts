@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { getOpensAt } from '../../src/rules/weeks.js';
 import { openWeek } from '../../src/scheduler/openWeek.js';
-import { getHome, getMatchup, syncRawScore } from '../league/leagueFixtures.js';
+import { getHome, getMatchup } from '../league/leagueFixtures.js';
 import { createTestUser, setMembershipState } from '../support/apiClient.js';
 import { buildRun, syncRuns } from '../support/runFixtures.js';
 import { clock, DEFAULT_NOW, dependencies } from '../support/testServer.js';
