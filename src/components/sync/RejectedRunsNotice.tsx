@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRunSync } from '../../hooks/syncHooks';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { spacing } from '../../theme';
 import { logError } from '../../utils/logError';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -47,13 +49,19 @@ export function RejectedRunsNotice({
       message={lines.join('\n')}
     >
       {isDismissible && (
-        <Button
-          label={t('sync.rejected.dismiss')}
-          variant="text"
-          isCompact
-          onPress={dismissNotice}
-        />
+        <View style={styles.dismissButton}>
+          <Button
+            label={t('sync.rejected.dismiss')}
+            variant="text"
+            isCompact
+            onPress={dismissNotice}
+          />
+        </View>
       )}
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  dismissButton: { alignSelf: 'flex-end', marginVertical: -spacing.md, marginRight: -spacing.lg },
+});

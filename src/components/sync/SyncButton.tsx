@@ -25,8 +25,11 @@ function useSyncSummary(isManualSyncPending: boolean): SyncSummary {
   if (isOffline) {
     return { text: t('sync.button.offline'), icon: 'refresh', color: 'textSecondary' };
   }
-  if (!lastSynced || accessProblem || syncError || unreadableWorkoutCount > 0) {
+  if (accessProblem || syncError || unreadableWorkoutCount > 0) {
     return { text: t('sync.button.notSynced'), icon: 'alert-circle', color: 'warningText' };
+  }
+  if (!lastSynced) {
+    return { text: t('sync.syncNow'), icon: 'refresh', color: 'textSecondary' };
   }
   const text = t('sync.button.synced', { time: lastSynced.short });
   return { text, icon: 'checkmark-circle', color: 'textSecondary' };

@@ -8,9 +8,11 @@ import {
 } from '../../../test/health/fakeHealthKit';
 import { listStoredRunIds, silenceErrorLog } from '../../../test/sync/syncSessions';
 import { createTestEnvironment } from '../../../test/testEnvironment';
+import { refreshReminders } from '../reminders/reminderService';
 import { createSessionManager } from '../sessionManager';
 import { registerBackgroundSync } from './backgroundSync';
 
+jest.mock('../reminders/reminderService');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -52,6 +54,16 @@ it('uploads runs when HealthKit reports a change', async () => {
   reportChange({ typeIdentifier });
 
   await waitFor(() => expect(listStoredRunIds(api)).toEqual(['reference']));
+});
+
+it('refreshes the reminders only after a sync that uploaded a run', async () => {
+  const { runTask } = launchInBackground();
+  jest.mocked(refreshReminders).mockClear();
+
+  await runTask();
+  await runTask();
+
+  expect(refreshReminders).toHaveBeenCalledTimes(1);
 });
 
 it('uses the session that the screens opened', async () => {

@@ -30,6 +30,21 @@ it.each([
   expect(listUploads(api)).toEqual([]);
 });
 
+it('retries an unreadable workout by itself', async () => {
+  const { adapters, api, runSync } = await launchSessionWithWorkouts([buildSyncedRun()]);
+  jest.spyOn(adapters.healthReader, 'readWorkouts').mockResolvedValueOnce({
+    runs: [],
+    deletedWorkoutIds: [],
+    unreadableWorkoutIds: ['a'],
+    nextChangeToken: null,
+  });
+  await runSync.syncRuns();
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(listStoredRunIds(api)).toEqual(['a']);
+});
+
 describe('during a sync', () => {
   async function launchSessionDuringUpload() {
     const session = await launchSessionWithWorkouts([buildSyncedRun()]);

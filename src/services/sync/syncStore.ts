@@ -7,7 +7,7 @@ export interface SyncStatus {
   /** The part that survives a restart. */
   syncState: SyncState;
   isSyncing: boolean;
-  /** The phone has no connection, or the latest request failed in a way that can pass. */
+  /** The phone has no connection, or the latest request failed with a transient error. */
   isOffline: boolean;
   /** Null until the health store has been asked, which needs consent and a membership. */
   healthAccess: HealthAccess | null;
