@@ -16,7 +16,7 @@ function buildPairs(foregrounds, backgrounds) {
 const TEXT_PAIRS = [
   ...buildPairs(['textPrimary', 'textSecondary', 'textCaption'], SURFACES),
   ...buildPairs(['primaryText', 'successText', 'warningText', 'errorText'], SURFACES),
-  ...buildPairs(['textPrimary', 'textSecondary'], ['trackBackground']),
+  ...buildPairs(['textPrimary', 'textSecondary'], ['trackBackground', 'outline']),
   ...buildPairs(['textPrimary'], ['successTint', 'warningTint', 'errorTint']),
   ...buildPairs(['textOnFill'], ['primary', 'warning']),
   ...buildPairs([...GRADIENT_MARKS, 'highlightOnGradient'], GRADIENT_STOPS),
