@@ -11,7 +11,7 @@ export function renderTermsContent(operator: Operator): string {
     <h2>The league</h2>
     <p>Relay Five scores runs that another app or a watch has saved to Apple Health or Health
     Connect. It doesn't record runs itself, and typed-in runs don't count. Teams and opponents are
-    assigned automatically, and new members start with a team on a Monday, when there is room on one.
+    assigned automatically. A new member joins a team on a Monday, usually the next one.
     A week's results are final on the following Monday at 12:00 UTC.</p>
 
     <h2>Membership</h2>
