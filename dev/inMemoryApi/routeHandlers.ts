@@ -81,7 +81,7 @@ export const ROUTE_HANDLERS: Record<string, (input: RouteInput) => object | null
   'PUT /me/health-access': ({ state, body }: RouteInput<HealthAccessUpdate>) =>
     updateUser(state, {
       healthLinked: body.healthLinked,
-      healthConsentAt: body.hasConsent ? SEED_NOW : null,
+      ...(body.hasConsent !== undefined && { healthConsentAt: body.hasConsent ? SEED_NOW : null }),
     }),
   'PUT /me/entitlement': ({ state, body }: RouteInput<EntitlementRequest>) => {
     const token = body.store === 'google' ? body.purchaseToken : body.transactionId;

@@ -53,7 +53,7 @@ export const accountRoutes: Route[] = [
       method: 'put',
       path: '/me/health-access',
       operationId: 'saveHealthAccess',
-      summary: 'Give or withdraw consent to the upload of workouts',
+      summary: 'Save healthLinked, and optionally give or withdraw consent to uploads',
       access: 'user',
       body: healthAccessUpdateSchema,
       response: userSchema,

@@ -49,7 +49,10 @@ export const profileUpdateSchema = z
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 
 export const healthAccessUpdateSchema = z
-  .object({ hasConsent: z.boolean(), healthLinked: z.boolean() })
+  .object({
+    hasConsent: z.boolean().optional().describe('When omitted, the consent is unchanged'),
+    healthLinked: z.boolean(),
+  })
   .meta({ id: 'HealthAccessUpdate' });
 export type HealthAccessUpdate = z.infer<typeof healthAccessUpdateSchema>;
 

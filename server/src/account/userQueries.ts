@@ -103,7 +103,9 @@ export async function updateUserHealthAccess(
 ): Promise<void> {
   await db.query(
     `UPDATE users
-     SET health_consent_at = CASE WHEN $2 THEN coalesce(health_consent_at, $4) END, health_linked = $3
+     SET health_consent_at = CASE WHEN $2::boolean IS NULL THEN health_consent_at
+                                  WHEN $2 THEN coalesce(health_consent_at, $4) END,
+         health_linked = $3
      WHERE id = $1`,
     [userId, hasConsent, healthLinked, now],
   );
