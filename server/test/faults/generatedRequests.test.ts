@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { errorResponseSchema } from '../../src/http/apiError.js';
 import { buildOpenApiDocument } from '../../src/http/openApiDocument.js';
 import { apiRoutes } from '../../src/routes.js';
@@ -13,7 +12,7 @@ import {
 } from '../league/leagueFixtures.js';
 import { createTestMember } from '../support/apiClient.js';
 import { listRuns } from '../support/runFixtures.js';
-import { clock, configureApp, DEFAULT_NOW } from '../support/testServer.js';
+import { clock, DEFAULT_NOW } from '../support/testServer.js';
 import { buildRequestArbitrary } from './requestArbitraries.js';
 
 const SEED = 20270104;
@@ -57,12 +56,6 @@ function expectDocumentedResponse(route, { status, body }) {
 }
 
 describe('generated requests', () => {
-  // A provider's subject is short, whatever the length of its token.
-  beforeEach(() => {
-    const verifyIdentity = async () => ({ subject: randomUUID(), email: null });
-    configureApp({ identityVerifier: { verifyIdentity } });
-  });
-
   it.each(apiRoutes)('get only documented responses from $method $path', async (route) => {
     const { member, knownValuesByField } = await seedLeague();
     const hasInput = route.params || route.query || route.body;
