@@ -27,7 +27,8 @@ CREATE TABLE users (
 CREATE TABLE sessions (
   -- SHA-256 of the bearer token. The token itself is never stored.
   token_hash bytea PRIMARY KEY,
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- NULL after account deletion, so that a phone that still holds the token gets accountDeleted.
+  user_id uuid REFERENCES users ON DELETE SET NULL,
   expires_at timestamptz NOT NULL
 );
 

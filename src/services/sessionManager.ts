@@ -29,9 +29,14 @@ export function createSessionManager(adapters: Adapters): SessionManager {
   const store = createStore<SessionState>(() => ({ status: 'restoring', userSession: null }));
 
   function openSession(storedSession: StoredSession): UserSession {
-    const userSession = createUserSession(adapters, storedSession, () => {
-      // The user's stored data is kept, so queued runs are sent after the next sign-in.
-      closeSession(userSession, 'expired').catch((error) => logError('closeSession', error));
+    const userSession = createUserSession(adapters, storedSession, (errorCode) => {
+      if (errorCode === 'accountDeleted') {
+        // Covers a lost response to DELETE /me and a deletion from another device.
+        eraseSession(userSession).catch((error) => logError('eraseSession', error));
+      } else {
+        // The user's stored data is kept, so queued runs are sent after the next sign-in.
+        closeSession(userSession, 'expired').catch((error) => logError('closeSession', error));
+      }
     });
     store.setState({ status: 'signedIn', userSession });
     return userSession;

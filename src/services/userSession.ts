@@ -27,7 +27,7 @@ export interface UserSession {
 export function createUserSession(
   adapters: Adapters,
   { userId, sessionToken }: StoredSession,
-  onExpired: () => void,
+  onTokenRejected: (errorCode: 'unauthenticated' | 'accountDeleted') => void,
 ): UserSession {
   const storage = createUserStorage(userId);
   const queryClient = createQueryClient();
@@ -37,8 +37,8 @@ export function createUserSession(
     sessionToken,
     onSettled: (error) => {
       runSync.recordRequestResult(error);
-      if (error?.code === 'unauthenticated') {
-        onExpired();
+      if (error?.code === 'unauthenticated' || error?.code === 'accountDeleted') {
+        onTokenRejected(error.code);
       } else if (error?.code === 'membershipRequired') {
         void queryClient.invalidateQueries({ queryKey: queryKeys.user });
       }

@@ -24,7 +24,7 @@ type AccountDependencies = Pick<Dependencies, 'pool' | 'clock'>;
 export async function getUser({ pool, clock }: AccountDependencies, userId: string): Promise<User> {
   const user = await findUser(pool, userId);
   if (!user) {
-    throw new ApiError('unauthenticated', 'The account of this session has been deleted');
+    throw new ApiError('accountDeleted', 'The account of this session has been deleted');
   }
   const now = clock.getNow();
   const earlierBestsTenths = await listEarlierBestsTenths(

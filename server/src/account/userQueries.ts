@@ -119,7 +119,7 @@ export async function updateUserParticipation(
   await db.query('UPDATE users SET is_participation_paused = $2 WHERE id = $1', [userId, isPaused]);
 }
 
-/** Every other row about the user is deleted by its foreign key. */
+/** Foreign keys delete or unlink every row that refers to the user. */
 export async function deleteUser(
   db: Queryable,
   userId: string,

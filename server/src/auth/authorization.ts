@@ -11,13 +11,10 @@ export function createAuthorizer(
 ): RequestHandler {
   return async (request, response, next) => {
     const sessionToken = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    const session = sessionToken && (await resumeSession(dependencies, sessionToken));
-    if (!session) {
-      throw new ApiError(
-        'unauthenticated',
-        'The Authorization header must carry an unexpired session token',
-      );
+    if (!sessionToken) {
+      throw new ApiError('unauthenticated', 'The Authorization header must have a Bearer token');
     }
+    const session = await resumeSession(dependencies, sessionToken);
     const { membershipState } = session;
     if (access === 'member' && membershipState !== 'trial' && membershipState !== 'active') {
       throw new ApiError(

@@ -39,6 +39,14 @@ export async function findSession(db: Queryable, tokenHash: Buffer): Promise<Ses
   return rows[0];
 }
 
+export async function isSessionOfDeletedUser(db: Queryable, tokenHash: Buffer): Promise<boolean> {
+  const { rowCount } = await db.query(
+    'SELECT FROM sessions WHERE token_hash = $1 AND user_id IS NULL',
+    [tokenHash],
+  );
+  return rowCount === 1;
+}
+
 export async function deleteSession(db: Queryable, tokenHash: Buffer): Promise<void> {
   await db.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
 }

@@ -4,8 +4,15 @@ import { getUser } from '../account/accountService.js';
 import { upsertUser } from '../account/userQueries.js';
 import { runInTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
+import { ApiError } from '../http/apiError.js';
 import type { SessionRequest, SessionResponse } from './authSchemas.js';
-import { findSession, insertSession, updateSessionExpiry, type Session } from './sessionQueries.js';
+import {
+  findSession,
+  insertSession,
+  isSessionOfDeletedUser,
+  updateSessionExpiry,
+  type Session,
+} from './sessionQueries.js';
 
 const SESSION_LIFETIME_MS = 90 * millisecondsInDay;
 
@@ -43,19 +50,23 @@ export async function createSession(
   return { sessionToken, user: await getUser({ pool, clock }, userId) };
 }
 
-/** Returns the unexpired session of `sessionToken`, if any, and extends its lifetime. */
+/** Returns the unexpired session of `sessionToken` and extends its lifetime, or throws a 401. */
 export async function resumeSession(
   { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
   sessionToken: string,
-): Promise<Session | undefined> {
-  const session = await findSession(pool, hashSessionToken(sessionToken));
+): Promise<Session> {
+  const tokenHash = hashSessionToken(sessionToken);
+  const session = await findSession(pool, tokenHash);
+  if (!session && (await isSessionOfDeletedUser(pool, tokenHash))) {
+    throw new ApiError('accountDeleted', 'The account of this session has been deleted');
+  }
   const now = clock.getNow();
   if (!session || session.expiresAt <= now) {
-    return undefined;
+    throw new ApiError('unauthenticated', 'The session token is unknown or has expired');
   }
   const renewedExpiresAt = calculateExpiry(now);
   if (renewedExpiresAt.getTime() - session.expiresAt.getTime() >= RENEWAL_INTERVAL_MS) {
-    await updateSessionExpiry(pool, session.tokenHash, renewedExpiresAt);
+    await updateSessionExpiry(pool, tokenHash, renewedExpiresAt);
   }
   return session;
 }

@@ -7,6 +7,7 @@ export const STATUS_BY_ERROR_CODE = {
   displayNameInvalidCharacter: 400,
   unknownTimeZone: 400,
   unauthenticated: 401,
+  accountDeleted: 401,
   invalidIdentityToken: 401,
   membershipRequired: 403,
   notFound: 404,

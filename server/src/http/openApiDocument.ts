@@ -15,8 +15,8 @@ const COMMON_ERROR_CODES: ErrorCode[] = [
 
 const ERROR_CODES_BY_ACCESS: Record<Access, ErrorCode[]> = {
   public: [],
-  user: ['unauthenticated'],
-  member: ['unauthenticated', 'membershipRequired'],
+  user: ['unauthenticated', 'accountDeleted'],
+  member: ['unauthenticated', 'accountDeleted', 'membershipRequired'],
 };
 
 function describeResponses(route: Route): RouteConfig['responses'] {

@@ -52,7 +52,7 @@ export async function submitEntitlement(
   await runInTransaction(pool, async (client) => {
     const affectedUserIds = await lockAffectedUsers(client, userId, check);
     if (!affectedUserIds.includes(userId)) {
-      throw new ApiError('unauthenticated', 'The account was deleted during the verification');
+      throw new ApiError('accountDeleted', 'The account was deleted during the verification');
     }
     const ownerId = await findOwnerId(client, check.reference);
     const isOwnPurchase = ownerId

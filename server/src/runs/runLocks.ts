@@ -27,7 +27,7 @@ export async function lockUserRuns(
     values: [userId, weekId],
   });
   if (!rows[0]) {
-    throw new ApiError('unauthenticated', 'The account of this session has been deleted');
+    throw new ApiError('accountDeleted', 'The account of this session has been deleted');
   }
   // closesAt may have passed during the wait, or on the clock of the process that closed the week.
   const now = clock.getNow();

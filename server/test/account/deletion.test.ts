@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes, addYears } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../src/db/transaction.js';
 import { lockWeekExclusive } from '../../src/db/weekLocks.js';
@@ -40,6 +40,27 @@ describe('DELETE /me', () => {
     expect(await findTablesContaining(member.id)).toEqual([]);
     expect(await findTablesContaining('Hares 0')).toEqual([]);
     expect(await findTablesContaining(email)).toEqual([]);
+  });
+
+  it('makes every session of the user return accountDeleted', async () => {
+    const firstDevice = await createTestUser({ identityToken: 'same-subject' });
+    const secondDevice = await createTestUser({ identityToken: 'same-subject' });
+
+    await firstDevice.api.delete('/me').expect(204);
+
+    const expectedResponse = { status: 401, body: { error: { code: 'accountDeleted' } } };
+    expect(await firstDevice.api.get('/me')).toMatchObject(expectedResponse);
+    expect(await secondDevice.api.get('/me')).toMatchObject(expectedResponse);
+  });
+
+  it('returns unauthenticated and keeps the account when the session has expired', async () => {
+    const user = await createTestUser();
+    clock.setNow(addYears(clock.getNow(), 1));
+
+    const { body } = await user.api.delete('/me').expect(401);
+
+    expect(body.error.code).toBe('unauthenticated');
+    expect(await findTablesContaining(user.id)).toContain('users');
   });
 
   it('shows a teammate an empty slot and a total without the user', async () => {

@@ -10,6 +10,7 @@ export const errors = {
     'This name contains an invisible control character. Please type it again.',
   unknownTimeZone: "We don't recognize that time zone. Pick one from the list.",
   unauthenticated: 'Your session has ended. Please sign in again.',
+  accountDeleted: 'This account has been deleted.',
   invalidIdentityToken: "We couldn't confirm your sign-in. Please try again.",
   membershipRequired: 'You need a membership to take part in the league.',
   notFound: 'This is no longer available.',
