@@ -4,6 +4,9 @@ import { darkPalette, lightPalette } from './src/theme/palettes';
 
 const APPLICATION_ID = 'com.relayfive.app';
 
+/** Both stores require a higher value for each upload. */
+const BUILD_NUMBER = 1;
+
 const apiBaseUrl = process.env.API_BASE_URL?.replace(/\/+$/, '');
 if (!apiBaseUrl?.startsWith('https://')) {
   throw new Error(`API_BASE_URL must be the server's https address, received ${apiBaseUrl}`);
@@ -38,6 +41,7 @@ const config: ExpoConfig = {
   extra: { apiBaseUrl },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
@@ -58,6 +62,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     // The cache and the sync queue hold health data, which must stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
