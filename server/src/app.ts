@@ -28,7 +28,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use('/auth', createSignInRateLimiter(settings.rateLimits));
   app.use(createApiRouter(apiRoutes, dependencies));
 
-  // Helmet's headers instruct browsers, which request only the routes below.
+  // Helmet's headers affect only browsers, so it is mounted after the API routes.
   app.use(helmet({ contentSecurityPolicy: { directives: { styleSrc: [STYLESHEET_CSP_SOURCE] } } }));
   app.use(createBrowserSignInRouter(settings));
   app.use(createPagesRouter(settings.operator));

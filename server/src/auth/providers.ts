@@ -6,7 +6,7 @@ interface ProviderProtocol {
   issuers: string[];
 }
 
-/** Fixed, not discovered: Apple's discovery document once named an issuer that its tokens lacked. */
+/** OIDC discovery is not used: Apple's document has listed an issuer that did not match `iss`. */
 export const PROVIDER_PROTOCOLS: Record<AuthProvider, ProviderProtocol> = {
   apple: {
     authorizeUrl: 'https://appleid.apple.com/auth/authorize',

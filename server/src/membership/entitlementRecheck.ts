@@ -27,7 +27,7 @@ async function checkPurchase(
   if (purchase) {
     return { reference: entitlement, status: purchase.status, checkedAt };
   }
-  // Stores drop old purchases, but never a current one, so the paid period is always honored.
+  // A store deletes only expired purchases, so a missing purchase before expiresAt is an error.
   const { expiresAt } = entitlement;
   if (expiresAt && expiresAt > checkedAt) {
     throw new Error(
