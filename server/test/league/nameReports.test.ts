@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../src/db/transaction.js';
+import { waitForBlockedConnections } from '../support/databaseProbes.js';
 import { pool } from '../support/testServer.js';
 import {
   createMatchup,
@@ -123,6 +125,19 @@ describe('POST /matchup/:weekId/reports', () => {
     const response = await reportName(member, otherTeam, 0);
 
     expect(response.status).toBe(404);
+  });
+
+  it('returns 404 when the reported account is deleted concurrently', async () => {
+    const { member, opponent } = await createMatchup([0], [0]);
+    let pendingStatus;
+
+    await runInTransaction(pool, async (client) => {
+      await client.query('DELETE FROM users WHERE id = $1', [opponent.members[0].id]);
+      pendingStatus = reportName(member, opponent, 0).then((response) => response.status);
+      await waitForBlockedConnections(1);
+    });
+
+    expect(await pendingStatus).toBe(404);
   });
 
   it('returns 400 for slotIndex 5', async () => {
