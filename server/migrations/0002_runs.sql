@@ -27,3 +27,7 @@ CREATE INDEX runs_chronological_index ON runs (user_id, week_id, start_at, id);
 -- Live standings and baselines read only this index.
 CREATE INDEX runs_counted_index ON runs (user_id, week_id DESC, raw_score_tenths DESC)
   WHERE status = 'counted';
+
+-- An index-only scan visits the table for pages that are not yet vacuumed. At the default factor
+-- of 0.2, those would be all the recent weeks, which are read most.
+ALTER TABLE runs SET (autovacuum_vacuum_insert_scale_factor = 0.01);

@@ -4,8 +4,8 @@ import type { WeekId } from './weeks.js';
 
 /** One mile at three decimals: treadmills store a mile as 1,609 m, which is 0.999786 mi. */
 const MIN_DISTANCE_MICROMILES = 999_500;
-export const MIN_PACE_SEC_PER_MI = 180;
-export const MAX_PACE_SEC_PER_MI = 1200;
+const MIN_PACE_SEC_PER_MI = 180;
+const MAX_PACE_SEC_PER_MI = 1200;
 const FLAG_HEART_RATE_BPM = 80;
 const FLAG_PACE_SEC_PER_MI = 600;
 
@@ -110,9 +110,7 @@ function classifyRun(run: RunRecord, context: RunContext): RunClassification {
 /** An excluded run has a raw score too, so that the runner sees what it would have earned. */
 export function scoreRun(run: RunRecord, context: RunContext): ScoredRun {
   const measurement = getMeasurement(run);
-  return {
-    ...run,
-    ...classifyRun(run, context),
-    rawScoreTenths: measurement && calculateRawScoreTenths(measurement),
-  };
+  const rawScoreTenths = measurement && calculateRawScoreTenths(measurement);
+  // On Node 20, a spread that adds properties is several times slower than Object.assign.
+  return Object.assign({}, run, classifyRun(run, context), { rawScoreTenths });
 }

@@ -20,9 +20,17 @@ import { parseSyncedRuns } from './syncedRunParser.js';
 
 type RunDependencies = Pick<Dependencies, 'pool' | 'clock'>;
 
+function includeAdjacentWeeks(weekIds: readonly WeekId[]): WeekId[] {
+  const allWeekIds = new Set(weekIds);
+  for (const weekId of new Set(weekIds)) {
+    allWeekIds.add(addWeeks(weekId, -1)).add(addWeeks(weekId, 1));
+  }
+  return [...allWeekIds];
+}
+
 /**
- * Loads the batch's own runs, its weeks and the open weeks, of which at most two have runs.
- * Adjacent weeks are included, because copies can straddle a week boundary.
+ * Loads the batch's own runs, its weeks and the first open week. Their adjacent weeks cover the
+ * only other open week that can have runs, and copies that straddle a week boundary.
  */
 async function loadSnapshot(
   client: PoolClient,
@@ -30,11 +38,10 @@ async function loadSnapshot(
   firstOpenWeekId: WeekId,
   batch: SyncBatch = { runs: [], deletedRunIds: [] },
 ): Promise<RunSnapshot> {
-  const weekIds = new Set([firstOpenWeekId, ...batch.runs.map((run) => run.weekId)]);
   const storedRuns = await listRunsByWeekOrId(
     client,
     userId,
-    [...weekIds].flatMap((weekId) => [addWeeks(weekId, -1), weekId, addWeeks(weekId, 1)]),
+    includeAdjacentWeeks([firstOpenWeekId, ...batch.runs.map((run) => run.weekId)]),
     [...batch.runs.map((run) => run.id), ...batch.deletedRunIds],
   );
   return { runsById: new Map(storedRuns.map((run) => [run.id, run])), firstOpenWeekId };
