@@ -6,7 +6,7 @@ import { isMember } from '../../utils/membership';
 import { fetchUser, saveHealthAccess } from '../api/accountApi';
 import { queryKeys } from '../queryCache';
 
-/** Nothing is read or uploaded for any other user. */
+/** Reading and uploading runs require consent and a membership. */
 export function canSyncRuns(user: User | undefined): boolean {
   return user !== undefined && user.healthConsentAt !== null && isMember(user);
 }
@@ -26,18 +26,9 @@ export async function updateHealthLinked(
   healthAccess: HealthAccess,
 ): Promise<void> {
   const healthLinked = isHealthLinked(healthAccess);
-  if (getCachedUser(queryClient)?.healthLinked === healthLinked) {
-    return;
-  }
-  // The update also asserts consent, so it must not follow a withdrawal that the cache lacks:
-  // one made on another phone, or one whose mutation is still in flight.
-  const currentUser = await fetchUser(http);
-  if (
-    canSyncRuns(currentUser) &&
-    canSyncRuns(getCachedUser(queryClient)) &&
-    queryClient.isMutating() === 0
-  ) {
-    await saveHealthAccess(http, { hasConsent: true, healthLinked });
+  if (getCachedUser(queryClient)?.healthLinked !== healthLinked) {
+    await saveHealthAccess(http, { healthLinked });
+    // The response's other fields can predate a concurrent update of the user.
     queryClient.setQueryData<User>(queryKeys.user, (user) => user && { ...user, healthLinked });
   }
 }
