@@ -9,9 +9,12 @@ import {
   interceptNextUpload,
   listRequestBodies,
   listStoredRunIds,
+  silenceErrorLog,
 } from '../../test/sync/syncSessions';
 import { createTestEnvironment } from '../../test/testEnvironment';
 import { queryKeys } from '../services/queryCache';
+
+silenceErrorLog();
 
 describe('on launch', () => {
   it('uploads a new run', async () => {
@@ -91,6 +94,34 @@ describe.each([
     await triggerSync(device);
 
     expect(listRequestBodies(api, 'GET /home')).toHaveLength(2);
+  });
+});
+
+describe('Sync now', () => {
+  it('uploads a run whose upload failed, without waiting for the retry', async () => {
+    const { api, device } = await renderSyncedApp();
+    device.setState({ workouts: [buildSyncedRun()] });
+    interceptNextUpload(api, () => ({ status: 502 }));
+    await pressButton(/^Sync now/);
+
+    await pressButton(/^Sync now/);
+
+    expect(listStoredRunIds(api)).toEqual(['a']);
+    expect(screen.getByText('Synced 12:00 PM')).toBeOnTheScreen();
+  });
+
+  it('keeps the last sync time when the Home request fails after the upload step', async () => {
+    const { api } = await renderSyncedApp();
+    await advanceTime(120_000);
+    api.interceptors.set(
+      'GET /home',
+      () => new Promise((resolve) => setTimeout(resolve, 1000, { status: 504 })),
+    );
+
+    await pressButton(/^Sync now/);
+    await advanceTime(1000);
+
+    expect(screen.getByText('Offline, last synced 12:00 PM')).toBeOnTheScreen();
   });
 });
 

@@ -1,12 +1,19 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { AppState } from 'react-native';
 import {
   buildWorkout,
   createHealthKitStore,
   LOCKED_PHONE_ERROR,
 } from '../../../test/health/fakeHealthKit';
-import { listStoredRunIds, silenceErrorLog } from '../../../test/sync/syncSessions';
+import { renderApp } from '../../../test/renderApp';
+import { renderSyncedApp } from '../../../test/sync/syncScreens';
+import {
+  advanceDeviceClock,
+  listStoredRunIds,
+  silenceErrorLog,
+} from '../../../test/sync/syncSessions';
 import { createTestEnvironment } from '../../../test/testEnvironment';
 import { refreshReminders } from '../reminders/reminderService';
 import { createSessionManager } from '../sessionManager';
@@ -20,11 +27,12 @@ jest.mock('expo-background-task', () => ({
 }));
 
 silenceErrorLog();
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+afterEach(() => {
+  AppState.currentState = 'active';
+});
 
-function launchInBackground(deviceState = {}) {
-  const { adapters, api } = createTestEnvironment({ deviceState });
+function launchInBackground({ adapters, api } = createTestEnvironment()) {
+  AppState.currentState = 'background';
   const { reader, library } = createHealthKitStore([buildWorkout()]);
   adapters.healthReader = reader;
   const sessionManager = createSessionManager(adapters);
@@ -77,7 +85,9 @@ it('uses the session that the screens opened', async () => {
 });
 
 it('reads nothing while signed out', async () => {
-  const { library, runTask } = launchInBackground({ storedSession: null });
+  const { library, runTask } = launchInBackground(
+    createTestEnvironment({ deviceState: { storedSession: null } }),
+  );
 
   await runTask();
 
@@ -85,7 +95,9 @@ it('reads nothing while signed out', async () => {
 });
 
 it('reads nothing when consent cannot be confirmed', async () => {
-  const { library, runTask } = launchInBackground({ isOffline: true });
+  const { library, runTask } = launchInBackground(
+    createTestEnvironment({ deviceState: { isOffline: true } }),
+  );
 
   expect(await runTask()).toBe(BackgroundTaskResult.Failed);
   expect(library.queryWorkoutSamples).not.toHaveBeenCalled();
@@ -108,4 +120,21 @@ it('does not sign out when the keychain is locked', async () => {
 
   expect(await runTask()).toBe(BackgroundTaskResult.Failed);
   expect(sessionManager.store.getState().status).toBe('restoring');
+});
+
+it.each([
+  ['online', false],
+  ['offline', true],
+])('keeps the stored Home and its sync time after an %s launch', async (_network, isOffline) => {
+  const app = await renderSyncedApp();
+  screen.unmount();
+  advanceDeviceClock(app.device, 2);
+  app.device.setState({ isOffline });
+
+  await launchInBackground(app).runTask();
+
+  app.device.setState({ isOffline: true });
+  renderApp(app);
+  expect(await screen.findByText('761.1')).toBeOnTheScreen();
+  expect(await screen.findByText('Offline, last synced Fri, Jan 8, 12:00 PM')).toBeOnTheScreen();
 });

@@ -1,15 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
+import { AppState } from 'react-native';
 import type { StoreApi } from 'zustand';
 import type { Adapters } from '../../adapters/adapters';
 import { logError } from '../../utils/logError';
 import { isTransientError, RequestError } from '../api/requestError';
-import { queryKeys } from '../queryCache';
 import type { UserStorage } from '../userStorage';
 import { readHealthStore } from './healthStoreRead';
 import { createQueueUploader } from './queueUploader';
 import { createRetryTimer } from './retryTimer';
 import { createSerialTask } from './serialTask';
+import { refetchAfterUpload, refetchQueries, waitForHome } from './syncQueries';
 import { createSyncStore, type SyncStatus } from './syncStore';
 import { canSyncRuns, getCachedUser, prefetchUser, updateHealthLinked } from './syncUser';
 
@@ -23,7 +24,7 @@ export interface RunSync {
   /** `syncRuns`, plus a refetch of the league and the user even if nothing is uploaded. */
   syncNow: () => Promise<void>;
   dismissRejections: () => Promise<void>;
-  /** Takes the outcome of each of the session's requests: null for a success. */
+  /** Called after each request of the session. `error` is null on success. */
   recordRequestResult: (error: RequestError | null) => void;
   recordDisconnection: () => void;
   dispose: () => void;
@@ -37,8 +38,8 @@ interface RunSyncOptions {
 }
 
 export function createRunSync({ adapters, http, queryClient, storage }: RunSyncOptions): RunSync {
-  const session = new AbortController();
-  const store = createSyncStore(storage, session.signal);
+  const sessionController = new AbortController();
+  const store = createSyncStore(storage, sessionController.signal);
   const retryTimer = createRetryTimer(syncAndRefetch);
   const syncRuns = createSerialTask(executeSync);
   let hasStoredBatch = false;
@@ -51,20 +52,13 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
   });
 
   function isSyncAllowed(): boolean {
-    return !session.signal.aborted && canSyncRuns(getCachedUser(queryClient));
+    return !sessionController.signal.aborted && canSyncRuns(getCachedUser(queryClient));
   }
 
   function scheduleRetry(error?: unknown): void {
-    if (!session.signal.aborted) {
+    if (!sessionController.signal.aborted) {
       retryTimer.scheduleRetry(error instanceof RequestError ? error.retryAfterMs : null);
     }
-  }
-
-  async function refetchQueries(): Promise<void> {
-    await Promise.all([
-      queryClient.invalidateQueries({ queryKey: queryKeys.user }),
-      queryClient.invalidateQueries({ queryKey: queryKeys.league }),
-    ]);
   }
 
   async function uploadAndRefetch(): Promise<void> {
@@ -72,9 +66,7 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
       await uploadQueue();
     } finally {
       if (hasStoredBatch) {
-        // Invalidation alone keeps a query's first fetch, whose response can predate the upload.
-        await queryClient.cancelQueries({ queryKey: queryKeys.league });
-        await refetchQueries();
+        await refetchAfterUpload(queryClient);
       }
     }
   }
@@ -95,9 +87,17 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
     }
   }
 
+  async function recordSyncTime(): Promise<void> {
+    // `lastSyncedAt` is shown as the age of the cached league, which a background sync leaves stale.
+    if (!store.getState().isOffline && AppState.currentState !== 'background') {
+      const lastSyncedAt = adapters.clock.getNow().toISOString();
+      await store.updateSyncState((state) => ({ ...state, lastSyncedAt }));
+    }
+  }
+
   async function executeSync(): Promise<boolean> {
     hasStoredBatch = false;
-    if (session.signal.aborted) {
+    if (sessionController.signal.aborted) {
       return false;
     }
     store.setState({ isSyncing: true });
@@ -105,16 +105,16 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
       await Promise.all([store.restoreSyncState(), prefetchUser(http, queryClient)]);
       if (isSyncAllowed()) {
         await transferRuns();
+        await waitForHome(queryClient);
       } else {
         store.setState({ healthAccess: null });
       }
-      if (!store.getState().isOffline) {
-        const lastSyncedAt = adapters.clock.getNow().toISOString();
-        await store.updateSyncState((state) => ({ ...state, lastSyncedAt }));
-      }
+      await recordSyncTime();
       store.setState({ isSyncing: false, syncError: null });
     } catch (error) {
-      logError('syncRuns', error);
+      if (!isTransientError(error)) {
+        logError('syncRuns', error);
+      }
       store.setState({ isSyncing: false, syncError: error as Error });
       scheduleRetry(error);
     }
@@ -123,7 +123,7 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
 
   async function syncAndRefetch(): Promise<void> {
     // The refetch starts first, so that the sync shares its request for the user.
-    await Promise.all([refetchQueries(), syncRuns()]);
+    await Promise.all([refetchQueries(queryClient), syncRuns()]);
   }
 
   return {
@@ -147,7 +147,7 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
     },
     recordDisconnection: () => store.setState({ isOffline: true }),
     dispose() {
-      session.abort();
+      sessionController.abort();
       retryTimer.resetBackoff();
     },
   };
