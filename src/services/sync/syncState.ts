@@ -3,9 +3,10 @@ import { logError } from '../../utils/logError';
 import type { UserStorage } from '../userStorage';
 
 const STORAGE_KEY = 'syncState';
+/** A stored state of another version is discarded. Increase it when `SyncState` changes shape. */
 const FORMAT_VERSION = 1;
 
-/** `invalidRequest` means that the server refused a batch that held only this run. */
+/** `invalidRequest` means that the server rejected a batch that held only this run. */
 export type RejectionCode = RejectedRun['code'] | 'invalidRequest';
 
 export interface Rejection {
@@ -19,7 +20,7 @@ export interface Rejection {
 export interface SyncState {
   queuedRuns: SyncedRun[];
   queuedDeletionIds: string[];
-  /** The version of each recent run that the server last answered. Only a different one is sent. */
+  /** The last uploaded version of each recent run. A run is queued only if it differs. */
   uploadedRuns: SyncedRun[];
   rejections: Rejection[];
   unreadableWorkoutIds: string[];
@@ -42,48 +43,12 @@ export const INITIAL_SYNC_STATE: SyncState = {
   lastSyncedAt: null,
 };
 
-function isInstant(value: unknown): boolean {
-  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
-}
-
-function isIdList(value: unknown): boolean {
-  return Array.isArray(value) && value.every((id) => typeof id === 'string');
-}
-
-function isRunList(value: unknown): boolean {
-  return (
-    Array.isArray(value) &&
-    value.every(
-      (run: Partial<SyncedRun> | null) => typeof run?.id === 'string' && isInstant(run.startAt),
-    )
-  );
-}
-
-const VALIDATORS_BY_FIELD: Record<keyof SyncState, (value: unknown) => boolean> = {
-  queuedRuns: isRunList,
-  queuedDeletionIds: isIdList,
-  uploadedRuns: isRunList,
-  rejections: isRunList,
-  unreadableWorkoutIds: isIdList,
-  possibleReplacementIds: isIdList,
-  changeToken: (value) => value === null || typeof value === 'string',
-  lastCompleteReadAt: (value) => value === null || isInstant(value),
-  lastSyncedAt: (value) => value === null || isInstant(value),
-};
-
 function parseSyncState(json: string): SyncState {
-  const { formatVersion, ...fields } = (JSON.parse(json) ?? {}) as Record<string, unknown>;
+  const { formatVersion, ...state } = JSON.parse(json) as SyncState & { formatVersion: number };
   if (formatVersion !== FORMAT_VERSION) {
-    throw new SyntaxError(
-      `formatVersion must be ${FORMAT_VERSION}, received ${String(formatVersion)}`,
-    );
+    throw new SyntaxError(`formatVersion must be ${FORMAT_VERSION}, received ${formatVersion}`);
   }
-  for (const [field, isValid] of Object.entries(VALIDATORS_BY_FIELD)) {
-    if (!isValid(fields[field])) {
-      throw new SyntaxError(`${field} of the stored sync state is malformed`);
-    }
-  }
-  return fields as unknown as SyncState;
+  return state;
 }
 
 /** Android writes a row of any size, but cannot read one of more than 2 MB. */
@@ -92,7 +57,7 @@ function isPermanentReadError(error: unknown): boolean {
 }
 
 /**
- * A value that can never be read gives the initial state, and the next sync rebuilds the queue from
+ * A permanently unreadable value yields the initial state, and the next sync rebuilds the queue from
  * the health store. Any other storage failure rejects, so that an intact queue is not overwritten.
  */
 export async function loadSyncState(storage: UserStorage): Promise<SyncState> {
