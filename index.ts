@@ -21,7 +21,7 @@ const adapters: Adapters = {
   httpAdapter: getAdapter('xhr'),
   billing: createStoreBilling(),
   clock: systemClock,
-  connectivity: createNetInfoConnectivity(apiBaseUrl),
+  connectivity: createNetInfoConnectivity(),
   healthReader: Platform.OS === 'ios' ? createAppleHealthReader() : createHealthConnectReader(),
   identityProvider: createAuthSessionIdentityProvider(apiBaseUrl),
   reminderScheduler: notificationReminderScheduler,

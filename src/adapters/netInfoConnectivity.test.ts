@@ -1,12 +1,11 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 
-it('configures NetInfo to contact no third party', () => {
-  createNetInfoConnectivity('https://api.test');
+it("disables NetInfo's reachability poll", () => {
+  createNetInfoConnectivity();
 
-  expect(configure).toHaveBeenCalledWith(
-    expect.objectContaining({ reachabilityUrl: 'https://api.test/health' }),
-  );
+  const [{ reachabilityShouldRun }] = jest.mocked(configure).mock.lastCall;
+  expect(reachabilityShouldRun()).toBe(false);
 });
 
 it.each([
@@ -15,7 +14,7 @@ it.each([
   [null, true],
 ])('reports isConnected %j as %j', (isConnected, expectedValue) => {
   const listener = jest.fn();
-  createNetInfoConnectivity('https://api.test').subscribe(listener);
+  createNetInfoConnectivity().subscribe(listener);
   const [reportState] = jest.mocked(addEventListener).mock.lastCall;
 
   reportState({ isConnected, isInternetReachable: false });
