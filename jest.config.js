@@ -11,7 +11,8 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/test'],
+    // The suites under test/ are slow and do not depend on the platform, so they run once.
+    roots: platform === 'ios' ? ['<rootDir>/src', '<rootDir>/test'] : ['<rootDir>/src'],
     testMatch: ['**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/jestSetup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_WITH_UNTRANSPILED_SOURCE.join('|')})`],
