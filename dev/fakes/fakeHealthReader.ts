@@ -13,7 +13,7 @@ export function createFakeHealthReader(device: FakeDevice): HealthReader {
       }
       return Promise.resolve(device.getState().healthAccess);
     },
-    // Stands in for a runner who opens the system settings and allows everything.
+    // Simulates a user who grants every permission in the system settings.
     openSettings: () => Promise.resolve(device.setState({ healthAccess: 'granted' })),
     readWorkouts({ startAt, endAt, changeToken, skippedWorkoutIds }) {
       const { workouts, deletedWorkoutIds } = device.getState();

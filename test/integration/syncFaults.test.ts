@@ -15,7 +15,7 @@ silenceErrorLog();
 let store;
 let member;
 let cachedHome;
-let endHaltedCall;
+let rejectBlockedCall;
 
 // The server holds one run. The health store has since replaced it and gained another.
 beforeEach(async () => {
@@ -33,7 +33,7 @@ beforeEach(async () => {
 async function expectRecoveryAfterRestart() {
   await persistQueryClientSave({ queryClient: member.queryClient, ...member.persistOptions });
   member.dispose();
-  // After a 401, this stands for the same user's next sign-in.
+  // After a 401, this simulates the same user's next sign-in.
   await member.adapters.tokenStorage.writeSession(member.storedSession);
   const { queryClient, persistOptions, runSync } = await launchSession(member.adapters);
   await persistQueryClientRestore({ queryClient, ...persistOptions });
@@ -81,18 +81,18 @@ it.each([
 });
 
 /** Resolves once call `callNumber` of the method is reached. That call then stays pending. */
-function haltAtCall(object, methodName, callNumber, phase) {
+function blockCall(object, methodName, callNumber, phase) {
   const originalMethod = object[methodName];
   let callCount = 0;
-  return new Promise((reportHalt) => {
+  return new Promise((resolve) => {
     object[methodName] = async (...parameters) => {
       callCount += 1;
       if (callCount !== callNumber) {
         return originalMethod(...parameters);
       }
-      reportHalt(phase === 'after' ? await originalMethod(...parameters) : undefined);
+      resolve(phase === 'after' ? await originalMethod(...parameters) : undefined);
       return new Promise((_resolve, reject) => {
-        endHaltedCall = () => reject(new Error('The app was killed'));
+        rejectBlockedCall = () => reject(new Error('The app was killed'));
       });
     };
   });
@@ -100,20 +100,20 @@ function haltAtCall(object, methodName, callNumber, phase) {
 
 describe.each(['before', 'after'])('when the app is killed %s', (phase) => {
   it.each([
-    ['the access check', () => haltAtCall(store.reader, 'getAccess', 1, phase)],
-    ['the health read', () => haltAtCall(store.reader, 'readWorkouts', 1, phase)],
-    ['the queue write', () => haltAtCall(member.storage, 'setItem', 1, phase)],
-    ['the upload', () => haltAtCall(member.http, 'post', 1, phase)],
-    ['the dequeue write', () => haltAtCall(member.storage, 'setItem', 2, phase)],
-    ['the write of lastSyncedAt', () => haltAtCall(member.storage, 'setItem', 3, phase)],
-  ])('%s, it stores each run once and keeps the cache', async (_stepName, haltAtStep) => {
-    const halt = haltAtStep();
+    ['the access check', () => blockCall(store.reader, 'getAccess', 1, phase)],
+    ['the health read', () => blockCall(store.reader, 'readWorkouts', 1, phase)],
+    ['the queue write', () => blockCall(member.storage, 'setItem', 1, phase)],
+    ['the upload', () => blockCall(member.http, 'post', 1, phase)],
+    ['the dequeue write', () => blockCall(member.storage, 'setItem', 2, phase)],
+    ['the write of lastSyncedAt', () => blockCall(member.storage, 'setItem', 3, phase)],
+  ])('%s, it stores each run once and keeps the cache', async (_stepName, blockStep) => {
+    const stepReached = blockStep();
 
-    const haltedSync = member.runSync.syncRuns();
-    await halt;
+    const blockedSync = member.runSync.syncRuns();
+    await stepReached;
 
     await expectRecoveryAfterRestart();
-    endHaltedCall();
-    await haltedSync;
+    rejectBlockedCall();
+    await blockedSync;
   });
 });

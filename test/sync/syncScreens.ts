@@ -6,7 +6,7 @@ export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Resolves when the launch's sync has ended and the query cache has been stored. */
+/** Resolves when the initial sync has ended and the query cache has been stored. */
 export async function renderSyncedApp(environment = createTestEnvironment()) {
   const app = renderApp(environment);
   await screen.findByText('761.1');

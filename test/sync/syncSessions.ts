@@ -11,7 +11,7 @@ afterEach(() => {
   }
 });
 
-/** Keeps the failures that a test file provokes out of its output. */
+/** Suppresses `logError` output in a test file that injects failures. */
 export function silenceErrorLog() {
   beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
 }

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import {
   buildWorkout,
@@ -8,7 +9,6 @@ import {
 } from '../../../test/health/fakeHealthKit';
 import { readWorkouts } from '../../../test/health/readWorkouts';
 import { silenceErrorLog } from '../../../test/sync/syncSessions';
-import { waitFor } from '@testing-library/react-native';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
@@ -37,7 +37,7 @@ describe('access', () => {
     expect(await reader.getAccess()).toBe('granted');
   });
 
-  it('is noWorkoutsVisible, not denied, when the store looks empty', async () => {
+  it('is noWorkoutsVisible, not denied, when no workout is visible', async () => {
     expect(await createHealthKitStore().reader.getAccess()).toBe('noWorkoutsVisible');
   });
 

@@ -39,7 +39,7 @@ async function getAccess(): Promise<HealthAccess> {
 async function startBackgroundDelivery(listener: () => void): Promise<void> {
   // HealthKit refuses an observer until the permission prompt has been answered.
   if (isHealthDataAvailable() && (await hasRequestedAccess())) {
-    // Configuring drops the previous subscription, so it comes first.
+    // `configureBackgroundTypes` removes an existing subscription, so it is called first.
     await configureBackgroundTypes([WORKOUT_TYPE], UpdateFrequency.immediate);
     subscribeToChanges(WORKOUT_TYPE, listener);
   }

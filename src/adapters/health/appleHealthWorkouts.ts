@@ -10,7 +10,7 @@ import type { WorkoutQuery } from './healthReader';
 import type { Deletions, ListedWorkout, WorkoutDetails } from './workoutReading';
 
 const NO_LIMIT = 0;
-/** The messages with which the library refuses an anchor that it cannot decode. */
+/** The library's error messages for an anchor that it cannot decode. */
 const INVALID_ANCHOR_PATTERN = /Invalid base64|Error recreating/;
 
 export const DISTANCE = {
@@ -83,7 +83,7 @@ export async function readDeletions(anchor: string | null): Promise<Deletions> {
       limit: NO_LIMIT,
       anchor: anchor ?? undefined,
     });
-    // An empty result can be a denial, and its anchor could then lie beyond hidden deletions.
+    // Denied access also gives an empty result, whose `newAnchor` could skip unread deletions.
     const isEmpty = workouts.length === 0 && deletedSamples.length === 0;
     return {
       deletedWorkoutIds: deletedSamples.map(({ uuid }) => uuid),

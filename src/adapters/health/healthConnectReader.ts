@@ -15,7 +15,7 @@ import { readWorkoutSource } from './workoutReading';
 
 const PLAY_STORE_URL =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
-/** Health Connect reports a refused permission and one that was never requested alike. */
+/** Health Connect does not distinguish a denied permission from one that was never requested. */
 const HAS_REQUESTED_KEY = 'healthConnect/hasRequestedAccess';
 
 /** Resolves with the reason for which Health Connect cannot be used, or with null. */

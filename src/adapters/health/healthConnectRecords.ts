@@ -37,7 +37,7 @@ function calculateElapsedMs({ startTime, endTime }: Interval): number {
   return Date.parse(endTime) - Date.parse(startTime);
 }
 
-/** Health Connect refuses segments that overlap each other or lie outside their session. */
+/** Health Connect rejects segments that overlap each other or lie outside their session. */
 export function calculateActiveDurationSec(session: ExerciseSession): number {
   const inactiveMs = (session.segments ?? [])
     .filter(({ segmentType }) => INACTIVE_SEGMENT_TYPES.includes(segmentType))
@@ -45,7 +45,7 @@ export function calculateActiveDurationSec(session: ExerciseSession): number {
   return (calculateElapsedMs(session) - inactiveMs) / 1000;
 }
 
-/** Only the app that wrote the session: another app's records describe its own copy of the run. */
+/** Matches only the session's `dataOrigin`. Another origin's records would count the run twice. */
 function buildSessionFilter({
   startTime,
   endTime,

@@ -19,7 +19,7 @@ const SOURCE_NAMES_BY_PACKAGE = new Map([
   ['fi.polar.polarflow', 'Polar Flow'],
 ]);
 
-/** Health Connect identifies a source only by its package name, which an unlisted app keeps. */
+/** Health Connect identifies a source only by `packageName`, which is also the fallback name. */
 export function getSourceName(packageName: string): string {
   return SOURCE_NAMES_BY_PACKAGE.get(packageName) ?? packageName;
 }

@@ -60,7 +60,7 @@ describe('sessions', () => {
 });
 
 describe('distance, when the aggregate is empty', () => {
-  function buildPart(startTime, elapsedSec, distanceMeters, dataOrigin) {
+  function buildDistanceAt(startTime, elapsedSec, distanceMeters, dataOrigin) {
     return buildDistance({
       startAt: `2027-01-06T${startTime}:00Z`,
       elapsedSec,
@@ -70,15 +70,18 @@ describe('distance, when the aggregate is empty', () => {
   }
 
   it.each([
-    ['sums consecutive records', [buildPart('12:00', 600, 2000), buildPart('12:10', 900, 3000)]],
+    [
+      'sums consecutive records',
+      [buildDistanceAt('12:00', 600, 2000), buildDistanceAt('12:10', 900, 3000)],
+    ],
     [
       'counts overlapping records once',
-      [buildPart('12:00', 600, 2100), buildPart('12:00', 1500, 5000)],
+      [buildDistanceAt('12:00', 600, 2100), buildDistanceAt('12:00', 1500, 5000)],
     ],
-    ['prorates a record that outlasts the session', [buildPart('12:00', 3000, 10_000)]],
+    ['prorates a record that outlasts the session', [buildDistanceAt('12:00', 3000, 10_000)]],
     [
       'ignores another origin',
-      [buildPart('12:00', 1500, 4900, STRAVA_PACKAGE), buildPart('12:00', 1500, 5000)],
+      [buildDistanceAt('12:00', 1500, 4900, STRAVA_PACKAGE), buildDistanceAt('12:00', 1500, 5000)],
     ],
   ])('%s', async (_title, distances) => {
     const sessions = [buildSession({ elapsedSec: 1500 })];

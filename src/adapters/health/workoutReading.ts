@@ -14,7 +14,7 @@ export interface WorkoutDetails extends Omit<SyncedRun, 'distanceMi' | 'avgHeart
 
 export interface ListedWorkout {
   id: string;
-  /** Deferred, so that a malformed record fails alone and not the whole listing. */
+  /** Evaluated lazily, so that a malformed record does not fail the whole listing. */
   getDetails: () => WorkoutDetails;
 }
 
@@ -47,7 +47,7 @@ async function readRun({
   };
 }
 
-/** The part of a read that both health stores share: its order, and which failures it survives. */
+/** Reads deletions and runs from `source`. Rejects only when `listWorkouts` fails. */
 export async function readWorkoutSource(
   source: WorkoutSource,
   query: WorkoutQuery,

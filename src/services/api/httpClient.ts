@@ -27,7 +27,7 @@ function findResponseError(
       return new RequestError(data.error.code, data.error.message, retryAfterMs);
     }
   }
-  // A captive portal or a proxy answered in the server's stead, possibly with status 200.
+  // A captive portal or a proxy responded instead of the server, possibly with status 200.
   return new RequestError('unreachable', `The ${status} response has no API body`, retryAfterMs);
 }
 

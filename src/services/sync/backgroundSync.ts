@@ -4,7 +4,7 @@ import { logError } from '../../utils/logError';
 import { refreshReminders } from '../reminders/reminderService';
 import type { SessionManager } from '../sessionManager';
 
-/** Resolves with whether the sync succeeded. It shares the screens' session, if they have one. */
+/** Resolves with whether the sync succeeded. It reuses an open session. */
 async function syncInBackground(
   adapters: Adapters,
   sessionManager: SessionManager,

@@ -8,7 +8,8 @@ const HEALTH_READ_TIMEOUT_MS = 120_000;
 
 export class HealthReadError extends Error {}
 
-function guardHealthRead<Result>(read: Promise<Result>): Promise<Result> {
+/** Rejects with a HealthReadError when `read` fails or times out. */
+function applyReadTimeout<Result>(read: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new HealthReadError(`The read timed out after ${HEALTH_READ_TIMEOUT_MS} ms`)),
@@ -25,7 +26,7 @@ export async function readHealthStore(
   { clock, healthReader }: Pick<Adapters, 'clock' | 'healthReader'>,
   store: SyncStore,
 ): Promise<void> {
-  const healthAccess = await guardHealthRead(healthReader.getAccess());
+  const healthAccess = await applyReadTimeout(healthReader.getAccess());
   store.setState({ healthAccess });
   // Without visible workouts, Apple Health can still report that the last one was deleted.
   if (!isHealthLinked(healthAccess) && healthAccess !== 'noWorkoutsVisible') {
@@ -34,7 +35,7 @@ export async function readHealthStore(
 
   const now = clock.getNow();
   const query = buildWorkoutQuery(store.getState().syncState, now);
-  const result = await guardHealthRead(healthReader.readWorkouts(query));
+  const result = await applyReadTimeout(healthReader.readWorkouts(query));
   const isComplete = isHealthLinked(healthAccess) && result.unreadableWorkoutIds.length === 0;
   await store.updateSyncState((state) => ({
     ...applyReadResult(state, query, result),

@@ -3,15 +3,15 @@ import type { SyncedRun } from '../../types/api';
 /** The server accepts 200 UTF-16 code units, and a code point takes at most two. */
 const MAX_SOURCE_NAME_CODE_POINT_COUNT = 100;
 
-/** Control characters and lone surrogates, which the server refuses or cannot display. */
+/** Control characters and lone surrogates, which the server rejects or no screen can display. */
 const UNSTORABLE_CHARACTERS = /[\p{Cc}\p{Cs}]/gu;
 
-function keepPositive(value: number | null): number | null {
+function normalizeMeasurement(value: number | null): number | null {
   return value !== null && Number.isFinite(value) && value > 0 ? value : null;
 }
 
 /**
- * Makes what another app wrote to the health store valid for the server's request schema.
+ * Converts another app's values to ones that are valid for the server's request schema.
  * The fields have a fixed order, so two versions of a run can be compared as JSON.
  */
 export function normalizeRun(run: SyncedRun): SyncedRun {
@@ -20,9 +20,9 @@ export function normalizeRun(run: SyncedRun): SyncedRun {
     startAt: run.startAt,
     endAt: run.endAt,
     type: run.type,
-    distanceMi: keepPositive(run.distanceMi),
-    durationSec: keepPositive(run.durationSec) ?? 0,
-    avgHeartRate: keepPositive(run.avgHeartRate),
+    distanceMi: normalizeMeasurement(run.distanceMi),
+    durationSec: normalizeMeasurement(run.durationSec) ?? 0,
+    avgHeartRate: normalizeMeasurement(run.avgHeartRate),
     isManualEntry: run.isManualEntry,
     sourceName: Array.from(run.sourceName.replace(UNSTORABLE_CHARACTERS, '').trim())
       .slice(0, MAX_SOURCE_NAME_CODE_POINT_COUNT)

@@ -63,12 +63,12 @@ it('stops between batches when consent is withdrawn', async () => {
   expect(listUploads(api)).toHaveLength(1);
 });
 
-it('isolates the one run for which the server refuses a batch', async () => {
+it('isolates the one run for which the server rejects a batch with 400', async () => {
   const runs = buildSyncedRuns(200);
-  const refusedId = runs[77].id;
+  const invalidRunId = runs[77].id;
   const { api, runSync } = await launchSessionWithWorkouts(runs);
   api.interceptors.set('POST /runs/sync', (handleRequest) =>
-    api.requests.at(-1).body.runs.some(({ id }) => id === refusedId)
+    api.requests.at(-1).body.runs.some(({ id }) => id === invalidRunId)
       ? buildErrorResponse(400, 'invalidRequest')
       : handleRequest(),
   );
@@ -77,12 +77,12 @@ it('isolates the one run for which the server refuses a batch', async () => {
 
   expect(listStoredRunIds(api)).toHaveLength(199);
   expect(getSyncState(runSync).rejections).toMatchObject([
-    { id: refusedId, code: 'invalidRequest' },
+    { id: invalidRunId, code: 'invalidRequest' },
   ]);
   expect(listUploads(api).length).toBeLessThan(30);
 });
 
-it('does not resend an unchanged run that was rejected as impossible', async () => {
+it('does not resend an unchanged run that was rejected with invalidDuration', async () => {
   const { api, runSync } = await launchSessionWithWorkouts([buildSyncedRun()]);
   rejectUploadsOf(api, 'a', 'invalidDuration');
   await runSync.syncRuns();

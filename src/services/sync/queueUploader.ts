@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { Clock } from '../../adapters/clock';
+import type { RejectedRun } from '../../types/api';
 import { hasErrorCode, RequestError } from '../api/requestError';
 import { uploadRuns } from '../api/runsApi';
 import type { SyncStore } from './syncStore';
@@ -10,7 +11,6 @@ import {
   selectBatch,
   type Batch,
 } from './uploadQueue';
-import type { RejectedRun } from '../../types/api';
 
 interface QueueUploaderOptions {
   http: AxiosInstance;
@@ -31,7 +31,7 @@ export function createQueueUploader({
 }: QueueUploaderOptions): () => Promise<void> {
   let retryAtMs = 0;
 
-  /** Resolves with null when the server refuses the batch as a whole. */
+  /** Resolves with null when the server rejects the whole batch with 400 or 413. */
   async function sendBatch(batch: Batch): Promise<RejectedRun[] | null> {
     const remainingMs = retryAtMs - clock.getNow().getTime();
     if (remainingMs > 0) {
@@ -66,7 +66,7 @@ export function createQueueUploader({
       }
       const rejectedRuns = await sendBatch(batch);
       if (rejectedRuns === null && itemCount > 1) {
-        // Halving isolates the refused item, so that it does not block the others.
+        // Halving isolates the invalid item, so that it does not block the others.
         batchSize = Math.ceil(itemCount / 2);
         continue;
       }

@@ -1,22 +1,22 @@
-const FIRST_DELAY_MS = 5_000;
+const INITIAL_DELAY_MS = 5_000;
 const MAX_DELAY_MS = 120_000;
 
 export interface RetryTimer {
-  /** Schedules one retry. A pending retry is kept, unless `retryAfterMs` postpones it. */
+  /** Schedules one retry. A pending retry is rescheduled only if `retryAfterMs` is set. */
   scheduleRetry(retryAfterMs: number | null): void;
   /** Cancels the pending retry and restarts the backoff. */
   resetBackoff(): void;
 }
 
-/** Exponential backoff. A `retry` that schedules no further retry has succeeded. */
+/** Exponential backoff. It is reset when `retry` resolves without scheduling another retry. */
 export function createRetryTimer(retry: () => Promise<void>): RetryTimer {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let delayMs = FIRST_DELAY_MS;
+  let delayMs = INITIAL_DELAY_MS;
 
   function resetBackoff(): void {
     clearTimeout(timer);
     timer = undefined;
-    delayMs = FIRST_DELAY_MS;
+    delayMs = INITIAL_DELAY_MS;
   }
 
   async function runRetry(): Promise<void> {

@@ -4,12 +4,12 @@ import type { UserStorage } from '../userStorage';
 import { INITIAL_SYNC_STATE, loadSyncState, saveSyncState, type SyncState } from './syncState';
 
 export interface SyncStatus {
-  /** The part that survives a restart. */
+  /** The only persisted field. */
   syncState: SyncState;
   isSyncing: boolean;
   /** The phone has no connection, or the latest request failed with a transient error. */
   isOffline: boolean;
-  /** Null until the health store has been asked, which needs consent and a membership. */
+  /** Null until the first access check, which requires consent and a membership. */
   healthAccess: HealthAccess | null;
   /** Why the latest sync failed. */
   syncError: Error | null;

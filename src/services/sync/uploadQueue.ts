@@ -4,7 +4,7 @@ import type { Rejection, RejectionCode, SyncState } from './syncState';
 /** The server's limit. */
 export const MAX_BATCH_SIZE = 200;
 
-/** Time, or an update of the app or the server, can make the same run acceptable. */
+/** The server can accept the unchanged run later: after its `endAt`, or after a software update. */
 const RETRIED_REJECTION_CODES: readonly RejectionCode[] = ['endInFuture', 'invalidRequest'];
 
 export type Batch = Required<SyncRequest>;
@@ -23,7 +23,7 @@ export function selectBatch(state: SyncState, batchSize: number): Batch {
   return { runs, deletedRunIds: state.queuedDeletionIds.slice(0, deletionCount) };
 }
 
-/** Dequeues a batch that the server has answered. */
+/** Dequeues `batch`, and records which of its runs the server stored or rejected. */
 export function applyUploadResult(
   state: SyncState,
   batch: Batch,

@@ -4,7 +4,7 @@ import type { SyncedRun } from '../../types/api';
 import { normalizeRun } from './normalizeRun';
 import type { SyncState } from './syncState';
 
-/** Every read lists this period, which finds a workout that a watch delivers weeks late. */
+/** Every read lists this period, because a watch can deliver a workout weeks late. */
 const LISTING_PERIOD_MS = 30 * millisecondsInDay;
 /** A week that starts in UTC+14 is final 8 days and 2 hours later. */
 const NON_FINAL_PERIOD_MS = 9 * millisecondsInDay;
@@ -50,6 +50,7 @@ function enqueueChangedRuns(state: SyncState, runs: SyncedRun[]): SyncedRun[] {
   return [...queuedRunsById.values()].sort((a, b) => Date.parse(b.startAt) - Date.parse(a.startAt));
 }
 
+/** A workout that is first unreadable in a read with deletions may replace a deleted one. */
 function findPossibleReplacementIds(state: SyncState, result: WorkoutReadResult): string[] {
   const hasDeletions = result.deletedWorkoutIds.length > 0;
   return result.unreadableWorkoutIds.filter(
@@ -70,19 +71,19 @@ export function applyReadResult(
   const deletedIds = new Set(
     [...state.queuedDeletionIds, ...result.deletedWorkoutIds].filter((id) => !existingIds.has(id)),
   );
-  const isRetained = ({ id }: { id: string }): boolean => !deletedIds.has(id);
-  const isListed = ({ startAt }: { startAt: string }): boolean =>
+  const isNotDeleted = ({ id }: { id: string }): boolean => !deletedIds.has(id);
+  const isInListingPeriod = ({ startAt }: { startAt: string }): boolean =>
     // A store also lists a workout that starts before the interval and ends inside it.
     Date.parse(startAt) >= query.startAt.getTime() - millisecondsInDay;
 
   return {
     ...state,
-    queuedRuns: enqueueChangedRuns(state, result.runs).filter(isRetained),
+    queuedRuns: enqueueChangedRuns(state, result.runs).filter(isNotDeleted),
     queuedDeletionIds: [...deletedIds],
-    uploadedRuns: state.uploadedRuns.filter(isRetained).filter(isListed),
+    uploadedRuns: state.uploadedRuns.filter(isNotDeleted).filter(isInListingPeriod),
     rejections: state.rejections
-      .filter(isRetained)
-      .filter((rejection) => !rejection.isDismissed || isListed(rejection)),
+      .filter(isNotDeleted)
+      .filter((rejection) => !rejection.isDismissed || isInListingPeriod(rejection)),
     unreadableWorkoutIds: result.unreadableWorkoutIds,
     possibleReplacementIds: findPossibleReplacementIds(state, result),
     changeToken: result.nextChangeToken,
