@@ -7,7 +7,8 @@ const APPLICATION_ID = 'com.relayfive.app';
 /** Both stores require a higher value for each upload. */
 const BUILD_NUMBER = 1;
 
-const apiBaseUrl = process.env.API_BASE_URL?.replace(/\/+$/, '');
+// Expo's global types declare the values of process.env as `any`.
+const apiBaseUrl = (process.env.API_BASE_URL as string | undefined)?.replace(/\/+$/, '');
 if (!apiBaseUrl?.startsWith('https://')) {
   throw new Error(`API_BASE_URL must be the server's https address, received ${apiBaseUrl}`);
 }
