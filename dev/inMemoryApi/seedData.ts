@@ -96,6 +96,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
     teamNeed: null,
     isParticipationPaused: false,
     nextAssignmentWeekId: '2027-01-11',
+    nextTeamWeekId: null,
     previousWeek: null,
     recap: null,
     ...overrides,

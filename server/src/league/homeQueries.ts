@@ -2,7 +2,7 @@ import type { Queryable } from '../db/pool.js';
 import type { RosterRunner } from '../rules/homeStatus.js';
 import type { RunMeasurement } from '../rules/rawScore.js';
 import type { WeeklyBests } from '../rules/standings.js';
-import type { WeekId } from '../rules/weeks.js';
+import type { WeekId, WeekState } from '../rules/weeks.js';
 import { buildTeamJson, OWN_MATCHUP_SQL, type TeamRow } from './rosterQueries.js';
 import { buildWeeklyBestsColumns } from './weeklyBestsQueries.js';
 
@@ -16,12 +16,11 @@ export interface HomeRow extends WeeklyBests {
   opponent: TeamRow<RosterRunner> | null;
   /** The best counted run of each recent week, newest week first. */
   recentBestRuns: BestRunRow[];
-  /** The longest recent counted run; 0 without one. */
-  longestDistanceMicromiles: number;
-  /** The previous week, when the caller had a team in it and it is not final. */
-  livePreviousWeekId: WeekId | null;
-  /** The latest final week, when the caller had a team in it. */
-  recapWeekId: WeekId | null;
+  /** The longest recent counted run; the fastest on a tie. */
+  longestRun: RunMeasurement | null;
+  /** Null when the caller had no team in the previous week. */
+  previousWeekState: WeekState | null;
+  nextTeamWeekId: WeekId | null;
 }
 
 const RUNNER_SQL = `
@@ -47,15 +46,16 @@ const HOME_SQL = `
           FROM recent_runs ORDER BY week_id DESC, raw_score_tenths DESC, start_at, id
         ) AS best_run
       ) AS "recentBestRuns",
-      (SELECT coalesce(max(distance_micromiles), 0) FROM recent_runs) AS "longestDistanceMicromiles",
+      (SELECT json_build_object('distanceMicromiles', distance_micromiles, 'durationSec', duration_sec)
+       FROM recent_runs ORDER BY distance_micromiles DESC, duration_sec LIMIT 1
+      ) AS "longestRun",
+      (SELECT state FROM roster_slots JOIN weeks ON weeks.id = week_id
+       WHERE user_id = $1 AND NOT is_reserved AND week_id = $2 - 7
+      ) AS "previousWeekState",
       (SELECT week_id FROM roster_slots
-       WHERE user_id = $1 AND NOT is_reserved
-         AND week_id = $2 - 7 AND week_id IS DISTINCT FROM latest_final_week.id
-      ) AS "livePreviousWeekId",
-      (SELECT week_id FROM roster_slots
-       WHERE user_id = $1 AND NOT is_reserved AND week_id = latest_final_week.id
-      ) AS "recapWeekId"
-    FROM (SELECT max(id) AS id FROM weeks WHERE state = 'final') AS latest_final_week
+       WHERE user_id = $1 AND NOT is_reserved AND week_id = $2 + 7
+      ) AS "nextTeamWeekId"
+    FROM (SELECT) AS single_row
     LEFT JOIN (${OWN_MATCHUP_SQL}) ON true
   ) AS home`;
 

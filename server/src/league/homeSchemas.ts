@@ -20,9 +20,17 @@ const homeTeamSchema = z
 const runTargetSchema = z
   .object({
     kind: z
-      .enum(['farther', 'faster', 'usual', 'firstMile'])
+      .enum([
+        'farther',
+        'faster',
+        'usual',
+        'fartherThanUsual',
+        'fasterThanUsual',
+        'longRunPace',
+        'firstMile',
+      ])
       .describe(
-        "farther and faster always take the lead. Before the week's first run, usual or firstMile comes first; after it, usual appears only when it takes the lead",
+        "Before the week's first run, usual or firstMile comes first. Every other target takes the lead",
       ),
     distanceMi: z.number().describe("A whole number of tenths in the caller's units"),
     paceSecPerMi: z.number().describe("A whole number of seconds in the caller's units"),
@@ -91,18 +99,21 @@ export const homeSchema = z
       .nullable(),
     runTargets: z.array(runTargetSchema),
     teamNeed: z
-      .enum(['fourthRunner', 'moreRunners', 'teammateRun', 'sharedImprovement'])
+      .enum(['fourthRunner', 'moreRunners', 'teammateRun', 'sharedImprovement', 'outOfReach'])
       .nullable()
       .describe('What would help when the team is not ahead and no run target takes the lead'),
     isParticipationPaused: z.boolean(),
     nextAssignmentWeekId: weekIdSchema,
+    nextTeamWeekId: weekIdSchema
+      .nullable()
+      .describe('The following week, once its rosters are stored and include the caller'),
     previousWeek: z
       .object({ weekId: weekIdSchema, closesAt: instantSchema })
       .nullable()
       .describe("The caller's previous matchup, until it is final"),
     recap: z
       .union([recapSchema, z.null()])
-      .describe('The latest final week, until it is dismissed'),
+      .describe('The previous week, from when it is final until it is dismissed'),
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof homeSchema>;

@@ -5,7 +5,6 @@ import type { Dependencies } from '../dependencies.js';
 import { convertMicromilesToMiles, convertTenthsToPoints } from '../rules/arithmetic.js';
 import {
   calculateHomeStatus,
-  calculateRequiredTotalTenths,
   countScoringRuns,
   selectTeamNeed,
   type MatchupPosition,
@@ -21,6 +20,7 @@ import {
   type WeeklyScore,
 } from '../rules/standings.js';
 import {
+  addWeeks,
   getClosesAt,
   getNextAssignmentWeekId,
   getRunDeadlineAt,
@@ -69,14 +69,12 @@ function buildSuggestions(
     return { runTargets: [], teamNeed: null };
   }
   const targets = calculateRunTargets(position, recentRuns, units);
-  const hasTeamNeed =
-    calculateRequiredTotalTenths(position) !== null && !targets.some((target) => target.takesLead);
   return {
     runTargets: targets.map(({ gainTenths, ...target }) => ({
       ...target,
       pointGain: convertTenthsToPoints(gainTenths),
     })),
-    teamNeed: hasTeamNeed ? selectTeamNeed(position.standing) : null,
+    teamNeed: targets.some((target) => target.takesLead) ? null : selectTeamNeed(position),
   };
 }
 
@@ -86,6 +84,7 @@ export async function getHome(
 ): Promise<Home> {
   const now = clock.getNow();
   const weekId = getWeekId(now, session.timeZone);
+  const previousWeekId = addWeeks(weekId, -1);
   const recentSince = new Date(now.getTime() - RECENT_RUN_DAY_COUNT * millisecondsInDay);
   const row = await loadHome(pool, session.userId, weekId, recentSince);
 
@@ -101,7 +100,7 @@ export async function getHome(
   const recentRuns = {
     bestRun,
     earlierBestRuns: row.recentBestRuns.filter((run) => run !== bestRun),
-    longestDistanceMicromiles: row.longestDistanceMicromiles,
+    longestRun: row.longestRun,
   };
 
   return {
@@ -123,12 +122,14 @@ export async function getHome(
     ...buildSuggestions(position, recentRuns, session.units),
     isParticipationPaused: session.isParticipationPaused,
     nextAssignmentWeekId: getNextAssignmentWeekId(now),
-    previousWeek: row.livePreviousWeekId
-      ? {
-          weekId: row.livePreviousWeekId,
-          closesAt: getClosesAt(row.livePreviousWeekId).toISOString(),
-        }
-      : null,
-    recap: row.recapWeekId ? await findPendingRecap({ pool }, session, row.recapWeekId) : null,
+    nextTeamWeekId: row.nextTeamWeekId,
+    previousWeek:
+      row.previousWeekState === 'open' || row.previousWeekState === 'closing'
+        ? { weekId: previousWeekId, closesAt: getClosesAt(previousWeekId).toISOString() }
+        : null,
+    recap:
+      row.previousWeekState === 'final'
+        ? await findPendingRecap({ pool }, session, previousWeekId)
+        : null,
   };
 }

@@ -1,4 +1,13 @@
-import { COUNTING_SCORE_COUNT, type TeamStanding, type WeeklyBests } from './standings.js';
+import {
+  calculateTeamStanding,
+  COUNTING_SCORE_COUNT,
+  type TeamStanding,
+  type WeeklyBests,
+} from './standings.js';
+import { DEFAULT_BASELINE_TENTHS } from './teamStrength.js';
+
+/** A run that is 10% longer and 3% faster scores about 5% more. */
+const ATTAINABLE_SCORE_PERCENT = 105;
 
 export interface RosterRunner extends WeeklyBests {
   isSelf: boolean;
@@ -16,7 +25,8 @@ export interface HomeStatus {
   differenceTenths: number | null;
 }
 
-export type TeamNeed = 'fourthRunner' | 'moreRunners' | 'teammateRun' | 'sharedImprovement';
+export type TeamNeed =
+  'fourthRunner' | 'moreRunners' | 'teammateRun' | 'sharedImprovement' | 'outOfReach';
 
 /** `position` is null for a runner without a team. */
 export function calculateHomeStatus(position: MatchupPosition | null): HomeStatus {
@@ -63,14 +73,39 @@ export function countScoringRuns(standing: TeamStanding<WeeklyBests>): number {
   return standing.entries.filter((entry) => entry.counts && entry.score.bestRawTenths > 0).length;
 }
 
-/** What would help when no run of the runner's own is enough. It never asks for an empty slot. */
-export function selectTeamNeed(standing: TeamStanding<RosterRunner>): TeamNeed {
+/** The standing if every runner slightly exceeds the higher of their bestRaw and baseline. */
+function calculateAttainableStanding(
+  standing: TeamStanding<RosterRunner>,
+): TeamStanding<RosterRunner> {
+  return calculateTeamStanding(
+    standing.entries.map(({ runner, score }) => {
+      const referenceTenths =
+        Math.max(score.bestRawTenths, score.baselineTenths ?? 0) || DEFAULT_BASELINE_TENTHS;
+      const bestRawTenths = Math.round((referenceTenths * ATTAINABLE_SCORE_PERCENT) / 100);
+      return { ...runner, bestRawTenths };
+    }),
+  );
+}
+
+/**
+ * What would help when no run target takes the lead. Null when the team leads or has no opponent.
+ */
+export function selectTeamNeed(position: MatchupPosition): TeamNeed | null {
+  const requiredTotalTenths = calculateRequiredTotalTenths(position);
+  if (requiredTotalTenths === null) {
+    return null;
+  }
+  const { standing } = position;
+  const entriesWithoutRun = standing.entries.filter(({ score }) => score.bestRawTenths === 0);
   const missingRunCount = COUNTING_SCORE_COUNT - countScoringRuns(standing);
-  if (missingRunCount === 1 && standing.entries.length >= COUNTING_SCORE_COUNT) {
-    return 'fourthRunner';
+  if (missingRunCount > 0 && entriesWithoutRun.length > 0) {
+    return missingRunCount === 1 ? 'fourthRunner' : 'moreRunners';
   }
-  if (standing.entries.some(({ runner }) => !runner.isSelf && runner.bestRawTenths === 0)) {
-    return missingRunCount === 0 ? 'teammateRun' : 'moreRunners';
+  const hasTeammate = standing.entries.length > 1;
+  if (!hasTeammate || calculateAttainableStanding(standing).totalTenths < requiredTotalTenths) {
+    return 'outOfReach';
   }
-  return 'sharedImprovement';
+  return entriesWithoutRun.some(({ runner }) => !runner.isSelf)
+    ? 'teammateRun'
+    : 'sharedImprovement';
 }

@@ -14,7 +14,8 @@ import { calculateTeamStanding, COUNTING_SCORE_COUNT, type WeeklyScore } from '.
 export const RECENT_RUN_DAY_COUNT = 30;
 /** Relative to the longest recent run. */
 const MAX_DISTANCE_PERCENT = 110;
-/** Relative to the run that a target is based on. */
+/** Both are relative to the run that a target is based on. */
+const MAX_EXTENSION_PERCENT = 125;
 const MAX_SPEED_PERCENT = 103;
 
 /** One mile at about 12:00/mi. 1.6 km would be too short to qualify. */
@@ -23,17 +24,24 @@ const FIRST_MILE_PLANS: Record<DistanceUnit, RunPlan> = {
   km: { unit: 'km', distanceTenths: 17, paceSec: 450 },
 };
 
-/** A summary of the runner's counted runs of the last 30 days. No other run is a credible basis. */
+/** Selected from the runner's counted runs of the last 30 days. */
 export interface RecentRuns {
   /** The best run of the current week. */
   bestRun: RunMeasurement | null;
   /** The best run of each earlier week, newest first. */
   earlierBestRuns: readonly RunMeasurement[];
-  longestDistanceMicromiles: number;
+  longestRun: RunMeasurement | null;
 }
 
 export interface RunTarget {
-  kind: 'farther' | 'faster' | 'usual' | 'firstMile';
+  kind:
+    | 'farther'
+    | 'faster'
+    | 'usual'
+    | 'fartherThanUsual'
+    | 'fasterThanUsual'
+    | 'longRunPace'
+    | 'firstMile';
   distanceMi: number;
   paceSecPerMi: number;
   /** The least that the run adds to the team's total. */
@@ -45,13 +53,6 @@ export interface RunTarget {
 interface Suggestion {
   kind: RunTarget['kind'];
   plan: RunPlan;
-}
-
-/** The conditions on a plan that takes the lead. */
-interface LeadGoal {
-  unit: DistanceUnit;
-  rawScoreTenths: number;
-  maxDistanceMicromiles: number;
 }
 
 function getOwnScore({ standing }: MatchupPosition): WeeklyScore {
@@ -92,76 +93,92 @@ function findUsualRun(
   )[0];
 }
 
-/** The shortest run at the pace of `basis` that reaches the goal. */
-function findFartherSuggestion(basis: RunMeasurement, goal: LeadGoal): Suggestion | undefined {
-  const basisPlan = roundRunToPlan(basis, goal.unit);
-  const plan = { ...basisPlan, distanceTenths: basisPlan.distanceTenths + 1 };
-  while (calculatePlanMicromiles(plan) <= goal.maxDistanceMicromiles) {
-    if (calculatePlanScoreTenths(plan) >= goal.rawScoreTenths) {
-      return { kind: 'farther', plan };
-    }
-    plan.distanceTenths += 1;
-  }
-  return undefined;
-}
-
-/** The slowest run over the distance of `basis` that reaches the goal. */
-function findFasterSuggestion(basis: RunMeasurement, goal: LeadGoal): Suggestion | undefined {
-  const minPaceSecPerMi = (calculatePaceSecPerMi(basis) * 100) / MAX_SPEED_PERCENT;
-  const basisPlan = roundRunToPlan(basis, goal.unit);
-  const plan = { ...basisPlan, paceSec: basisPlan.paceSec - 1 };
-  while (convertPlanToMiles(plan).paceSecPerMi >= minPaceSecPerMi) {
-    if (calculatePlanScoreTenths(plan) >= goal.rawScoreTenths) {
-      return { kind: 'faster', plan };
-    }
-    plan.paceSec -= 1;
-  }
-  return undefined;
-}
-
-function listImprovements(basis: RunMeasurement, goal: LeadGoal): Suggestion[] {
-  return [findFartherSuggestion(basis, goal), findFasterSuggestion(basis, goal)].filter(
-    (suggestion) => suggestion !== undefined,
-  );
-}
-
-/** The usual run, followed by its improvements when the run itself does not reach the goal. */
-function listUsualSuggestions(
-  usualRun: RunMeasurement,
+/** Runs at the pace of `basis`, from `minDistanceTenths` up to the distance limits. */
+function listDistancePlans(
+  basis: RunMeasurement,
+  longestRun: RunMeasurement,
   unit: DistanceUnit,
-  goal: LeadGoal | null,
+  minDistanceTenths = roundRunToPlan(basis, unit).distanceTenths + 1,
+): RunPlan[] {
+  const maxDistanceMicromiles = Math.min(
+    (basis.distanceMicromiles * MAX_EXTENSION_PERCENT) / 100,
+    (longestRun.distanceMicromiles * MAX_DISTANCE_PERCENT) / 100,
+  );
+  const plans = [];
+  let plan = { ...roundRunToPlan(basis, unit), distanceTenths: minDistanceTenths };
+  while (calculatePlanMicromiles(plan) <= maxDistanceMicromiles) {
+    plans.push(plan);
+    plan = { ...plan, distanceTenths: plan.distanceTenths + 1 };
+  }
+  return plans;
+}
+
+/** Runs over the distance of `basis`, from one second faster up to the speed limit. */
+function listPacePlans(basis: RunMeasurement, unit: DistanceUnit): RunPlan[] {
+  const minPaceSecPerMi = (calculatePaceSecPerMi(basis) * 100) / MAX_SPEED_PERCENT;
+  const basisPlan = roundRunToPlan(basis, unit);
+  const plans = [];
+  let plan = { ...basisPlan, paceSec: basisPlan.paceSec - 1 };
+  while (convertPlanToMiles(plan).paceSecPerMi >= minPaceSecPerMi) {
+    plans.push(plan);
+    plan = { ...plan, paceSec: plan.paceSec - 1 };
+  }
+  return plans;
+}
+
+/** At most one run that reaches `leadScoreTenths` by distance, and one that does so by pace. */
+function listLeadSuggestions(
+  { bestRun, longestRun }: RecentRuns,
+  usualRun: RunMeasurement | undefined,
+  leadScoreTenths: number,
+  unit: DistanceUnit,
 ): Suggestion[] {
-  const usual: Suggestion = { kind: 'usual', plan: roundRunToPlan(usualRun, unit) };
-  return goal && calculatePlanScoreTenths(usual.plan) < goal.rawScoreTenths
-    ? [usual, ...listImprovements(usualRun, goal)]
-    : [usual];
+  if (!longestRun) {
+    return [];
+  }
+  function findSuggestion(kind: RunTarget['kind'], plans: RunPlan[]): Suggestion | undefined {
+    const plan = plans.find((candidate) => calculatePlanScoreTenths(candidate) >= leadScoreTenths);
+    return plan && { kind, plan };
+  }
+
+  let byDistance =
+    bestRun && findSuggestion('farther', listDistancePlans(bestRun, longestRun, unit));
+  let byPace = bestRun && findSuggestion('faster', listPacePlans(bestRun, unit));
+  // The week's best can be an easy run, far below what the runner usually does.
+  if (usualRun) {
+    const usual = findSuggestion('usual', [roundRunToPlan(usualRun, unit)]);
+    byDistance ??=
+      usual ?? findSuggestion('fartherThanUsual', listDistancePlans(usualRun, longestRun, unit));
+    if (!usual) {
+      byPace ??= findSuggestion('fasterThanUsual', listPacePlans(usualRun, unit));
+    }
+  }
+  // A pace that was held over the longest run can also be held over any shorter distance.
+  byDistance ??= findSuggestion(
+    'longRunPace',
+    listDistancePlans(longestRun, longestRun, unit, FIRST_MILE_PLANS[unit].distanceTenths),
+  );
+  return [byDistance, byPace].flatMap((suggestion) => suggestion ?? []);
 }
 
 function selectSuggestions(
   position: MatchupPosition,
-  { bestRun, earlierBestRuns, longestDistanceMicromiles }: RecentRuns,
+  recentRuns: RecentRuns,
   unit: DistanceUnit,
 ): Suggestion[] {
-  const rawScoreTenths = calculateLeadRawScoreTenths(position);
-  const maxDistanceMicromiles = (longestDistanceMicromiles * MAX_DISTANCE_PERCENT) / 100;
-  const goal = rawScoreTenths === null ? null : { unit, rawScoreTenths, maxDistanceMicromiles };
-  const usualRun = findUsualRun(earlierBestRuns, getOwnScore(position).baselineTenths);
-  if (!bestRun) {
-    return usualRun
-      ? listUsualSuggestions(usualRun, unit, goal)
-      : [{ kind: 'firstMile', plan: FIRST_MILE_PLANS[unit] }];
+  const leadScoreTenths = calculateLeadRawScoreTenths(position);
+  const usualRun = findUsualRun(recentRuns.earlierBestRuns, getOwnScore(position).baselineTenths);
+  const leadSuggestions =
+    leadScoreTenths === null
+      ? []
+      : listLeadSuggestions(recentRuns, usualRun, leadScoreTenths, unit);
+  if (recentRuns.bestRun || leadSuggestions.some(({ kind }) => kind === 'usual')) {
+    return leadSuggestions;
   }
-  if (!goal) {
-    return [];
-  }
-  const improvements = listImprovements(bestRun, goal);
-  if (improvements.length > 0 || !usualRun) {
-    return improvements;
-  }
-  // The week's best can be an easy run, far below what the runner usually does.
-  return listUsualSuggestions(usualRun, unit, goal).filter(
-    ({ plan }) => calculatePlanScoreTenths(plan) >= goal.rawScoreTenths,
-  );
+  const firstSuggestion: Suggestion = usualRun
+    ? { kind: 'usual', plan: roundRunToPlan(usualRun, unit) }
+    : { kind: 'firstMile', plan: FIRST_MILE_PLANS[unit] };
+  return [firstSuggestion, ...leadSuggestions];
 }
 
 export function calculateRunTargets(

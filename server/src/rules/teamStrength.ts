@@ -1,8 +1,8 @@
 import { calculateSum, divideHalfUp } from './arithmetic.js';
 import { TEAM_SIZE } from './standings.js';
 
-/** The baseline that slot assignment and pairing assume for a runner without history. */
-const DEFAULT_BASELINE_TENTHS = 1500;
+/** The baseline that is assumed for a runner without history. */
+export const DEFAULT_BASELINE_TENTHS = 1500;
 
 const PROBABILITY_SCALE = 100_000;
 /** 0.8: the assumed probability that a runner has a counted run in a week. */

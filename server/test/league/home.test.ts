@@ -4,7 +4,9 @@ import { buildRun, syncRuns } from '../support/runFixtures.js';
 import { clock } from '../support/testServer.js';
 import {
   createMatchup,
+  createTeam,
   getHome,
+  insertMatchup,
   reserveSlot,
   syncEarlierBests,
   syncRawScore,
@@ -47,6 +49,7 @@ describe('GET /home', () => {
       teamNeed: null,
       isParticipationPaused: false,
       nextAssignmentWeekId: '2027-01-11',
+      nextTeamWeekId: null,
       previousWeek: null,
       recap: null,
     });
@@ -128,6 +131,18 @@ describe('GET /home while two weeks are live', () => {
     clock.setNow(MONDAY_MORNING_UTC);
 
     expect(await getHome(member)).toMatchObject({ weekId, runDeadlineAt });
+  });
+
+  it('returns nextTeamWeekId on Sunday for a runner who is on a roster of the next week', async () => {
+    const team = await createTeam('Hares', [0]);
+    await insertMatchup(team, null, '2027-01-11');
+
+    clock.setNow('2027-01-10T09:00:00Z');
+
+    expect(await getHome(team.members[0])).toMatchObject({
+      team: null,
+      nextTeamWeekId: '2027-01-11',
+    });
   });
 
   it('links to the previous matchup', async () => {

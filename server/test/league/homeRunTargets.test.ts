@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { buildRun, syncRuns } from '../support/runFixtures.js';
 import { createMatchup, getHome, syncEarlierBests, syncRunOnTime } from './leagueFixtures.js';
 
-/** The runner's 3.1 mi at 9:00/mi trails by 9.9. Only 4.1 mi or more at that pace takes the lead. */
+/** The runner's 3.1 mi at 9:00/mi trails by 5.9. Only 3.7 mi or more at that pace takes the lead. */
 async function createTrailingMember() {
-  const { member } = await createMatchup([0], [152]);
+  const { member } = await createMatchup([0], [148]);
   await syncRuns(member, [buildRun()]);
   return member;
 }
@@ -50,7 +50,7 @@ describe('runTargets of GET /home', () => {
     await syncRunOnTime(member, buildLongRun({ startAt: '2026-12-09T12:00:00Z' }));
 
     expect((await getHome(member)).runTargets).toMatchObject([
-      { kind: 'farther', distanceMi: 4.1 },
+      { kind: 'farther', distanceMi: 3.7 },
     ]);
   });
 
@@ -65,6 +65,19 @@ describe('runTargets of GET /home', () => {
     await syncRunOnTime(member, buildLongRun(overrides));
 
     expect((await getHome(member)).runTargets).toEqual([]);
+  });
+
+  it("offers the pace of the longest run when the week's best run is short", async () => {
+    const { member } = await createMatchup([0], [185]);
+
+    await syncRuns(member, [
+      buildRun({ distanceMi: 1, durationSec: 360 }),
+      buildLongRun({ distanceMi: 10, durationSec: 7900 }),
+    ]);
+
+    expect((await getHome(member)).runTargets).toMatchObject([
+      { kind: 'longRunPace', distanceMi: 11, paceSecPerMi: 790 },
+    ]);
   });
 
   it('ignores a hidden long run', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createTestMember } from '../support/apiClient.js';
 import { countStatements } from '../support/databaseProbes.js';
+import { clock } from '../support/testServer.js';
 import {
   createMatchup,
   finalizeWeek,
@@ -59,6 +60,15 @@ describe('recap of GET /home', () => {
     const { member } = await createFinalMatchup();
 
     expect(await getHome(member)).toMatchObject({ previousWeek: null, recap: { weekId: WEEK_ID } });
+  });
+
+  it('is null once the following week has ended, even before that week is final', async () => {
+    const { member, team, opponent } = await createFinalMatchup();
+    await insertMatchup(team, opponent, NEXT_WEEK_ID);
+
+    clock.setNow('2027-01-18T07:00:00Z');
+
+    expect((await getHome(member)).recap).toBeNull();
   });
 
   it('shows the first handicap after the third baseline week', async () => {

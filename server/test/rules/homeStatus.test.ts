@@ -57,19 +57,28 @@ describe('calculateHomeStatus', () => {
 
 describe('selectTeamNeed', () => {
   it.each([
-    ['fourthRunner', 'three of five have run', [1500, 1500, 1500, 0, 0]],
-    ['fourthRunner', 'the caller would be the fourth', [0, 1500, 1500, 1500]],
-    ['moreRunners', 'two of five have run', [1500, 1500, 0, 0, 0]],
-    ['moreRunners', 'two of three have run', [1500, 1500, 0]],
-    ['teammateRun', 'four have run and a teammate has not', [1500, 1500, 1500, 1500, 0]],
-    ['sharedImprovement', 'four have run and the caller has not', [0, 1500, 1500, 1500, 1500]],
-    ['sharedImprovement', 'all five have run', [1500, 1500, 1500, 1500, 1500]],
-    ['sharedImprovement', 'a roster of four has run', [1500, 1500, 1500, 1500]],
-    ['sharedImprovement', 'a roster of three has run', [1500, 1500, 1500]],
-    ['sharedImprovement', 'the caller has no teammate', [0]],
-  ])('returns %s when %s', (expectedNeed, _condition, bestRawsTenths) => {
-    const { standing } = buildPosition(bestRawsTenths, 9000);
-
-    expect(selectTeamNeed(standing)).toBe(expectedNeed);
+    ['fourthRunner', 'three of five have run', [1500, 1500, 1500, 0, 0], 6100],
+    ['fourthRunner', 'the caller would be the fourth', [0, 1500, 1500, 1500], 6100],
+    ['moreRunners', 'two of five have run', [1500, 1500, 0, 0, 0], 6100],
+    ['moreRunners', 'two of three have run', [1500, 1500, 0], 6100],
+    ['teammateRun', 'four have run and a teammate has not', [1500, 1500, 1500, 1100, 0], 6100],
+    [
+      'sharedImprovement',
+      'four have run and the caller has not',
+      [0, 1500, 1500, 1500, 1500],
+      6100,
+    ],
+    [
+      'sharedImprovement',
+      '5% more from each runner takes the lead',
+      [1500, 1500, 1500, 1500],
+      6299,
+    ],
+    ['outOfReach', '5% more from each runner only ties', [1500, 1500, 1500, 1500], 6300],
+    ['outOfReach', 'the fifth run cannot close the gap', [1500, 1500, 1500, 1500, 0], 7600],
+    ['outOfReach', 'a roster of three trails four runners', [1500, 1500, 1500], 6000],
+    ['outOfReach', 'the caller has no teammate', [1500], 1560],
+  ])('returns %s when %s', (expectedNeed, _condition, bestRawsTenths, opponentTotal) => {
+    expect(selectTeamNeed(buildPosition(bestRawsTenths, opponentTotal))).toBe(expectedNeed);
   });
 });

@@ -35,6 +35,7 @@ const scenarioInputArbitrary = fc.record({
   unit: fc.constantFrom('mi', 'km'),
   bestRun: fc.option(countedRunArbitrary, { freq: 3 }),
   earlierBestRuns: fc.array(countedRunArbitrary, { maxLength: 4 }),
+  otherRuns: fc.array(countedRunArbitrary, { maxLength: 2 }),
   olderBestsTenths: fc.array(rawScoreArbitrary, { maxLength: 4 }),
   teammates: fc.array(teammateArbitrary, { maxLength: 4 }),
   ownSlotIndex: fc.nat(4),
@@ -59,8 +60,11 @@ function buildScenario(input) {
     return calculateTeamStanding(input.teammates.toSpliced(input.ownSlotIndex, 0, self));
   }
 
-  const recentRuns = [bestRun, ...earlierBestRuns].filter(Boolean);
-  const longestDistanceMicromiles = Math.max(0, ...recentRuns.map((run) => run.distanceMicromiles));
+  const weeklyBestRuns = [bestRun, ...earlierBestRuns].filter(Boolean);
+  const recentRuns = weeklyBestRuns.length > 0 ? [...weeklyBestRuns, ...input.otherRuns] : [];
+  const [longestRun = null] = recentRuns.toSorted(
+    (left, right) => right.distanceMicromiles - left.distanceMicromiles,
+  );
   const standing = calculateStanding();
   const opponentTotalTenths =
     deficitTenths === null ? null : Math.max(0, standing.totalTenths + deficitTenths);
@@ -69,10 +73,10 @@ function buildScenario(input) {
     unit,
     bestRun,
     recentRuns,
-    longestDistanceMicromiles,
+    longestRun,
     targets: calculateRunTargets(
       { standing, opponentTotalTenths },
-      { bestRun, earlierBestRuns, longestDistanceMicromiles },
+      { bestRun, earlierBestRuns, longestRun },
       unit,
     ),
     calculateOutcome(run) {
@@ -121,7 +125,7 @@ describe('calculateRunTargets over generated matchups', () => {
       targets.map(({ kind }) => `${kind} ${unit}`),
     );
 
-    expect(new Set(combinations).size).toBe(8);
+    expect(new Set(combinations).size).toBe(14);
   });
 
   it('offers only runs that qualify', () => {
@@ -158,21 +162,17 @@ describe('calculateRunTargets over generated matchups', () => {
     assertForEveryTarget(({ scenario, slowerRun }) => {
       fc.pre(scenario.recentRuns.length > 0);
       expect(slowerRun.distanceMicromiles * 100).toBeLessThanOrEqual(
-        scenario.longestDistanceMicromiles * 110,
+        scenario.longestRun.distanceMicromiles * 110,
       );
     });
   });
 
-  it('is never more than 3% faster than the recent run that it is based on', () => {
+  it('is never more than 3% faster than a recent run of at least 80% of its distance', () => {
     assertForEveryTarget(({ scenario, target, slowerRun }) => {
       fc.pre(scenario.recentRuns.length > 0);
-      // A farther target is longer than its basis. The others keep its distance, rounded.
-      const possibleBases = scenario.recentRuns.filter((run) => {
-        const excessMicromiles = slowerRun.distanceMicromiles - run.distanceMicromiles;
-        return target.kind === 'farther'
-          ? excessMicromiles > 0
-          : Math.abs(excessMicromiles) < 60_000;
-      });
+      const possibleBases = scenario.recentRuns.filter(
+        (run) => run.distanceMicromiles * 1.25 >= slowerRun.distanceMicromiles,
+      );
       const basisPaceSecPerMi = Math.min(...possibleBases.map(calculatePaceSecPerMi));
       expect(basisPaceSecPerMi / target.paceSecPerMi).toBeLessThanOrEqual(1.03);
     });
@@ -180,11 +180,15 @@ describe('calculateRunTargets over generated matchups', () => {
 
   it("offers a farther run whenever the best run's pace takes the lead within the limit", () => {
     assertForEveryScenario((scenario) => {
-      const { unit, bestRun, longestDistanceMicromiles, targets } = scenario;
+      const { unit, bestRun, longestRun, targets } = scenario;
       // At the fastest qualifying pace, a target is a second slower so that it still qualifies.
       fc.pre(bestRun !== null && calculatePaceSecPerMi(bestRun) >= 182);
+      const maxDistanceMicromiles = Math.min(
+        bestRun.distanceMicromiles * 1.25,
+        longestRun.distanceMicromiles * 1.1,
+      );
       // 0.05 mi under the limit stays within it after rounding for display.
-      const distanceMi = (longestDistanceMicromiles * 1.1) / MICROMILES_PER_MILE - 0.05;
+      const distanceMi = maxDistanceMicromiles / MICROMILES_PER_MILE - 0.05;
       const { fasterRun, slowerRun } = runAsDisplayed(
         { distanceMi, paceSecPerMi: calculatePaceSecPerMi(bestRun) },
         unit,

@@ -12,12 +12,9 @@ function buildMeasurement(distanceMi, durationSec) {
 /** 3.1 mi at 9:00/mi, which scores 142.1. */
 const REFERENCE_RUN = buildMeasurement(3.1, 1674);
 
+/** The longest run is at 18:00/mi, so that it only sets the distance limit. */
 function buildRecentRuns({ bestRun = REFERENCE_RUN, earlierBestRuns = [], longestMi = 3.1 } = {}) {
-  return {
-    bestRun,
-    earlierBestRuns,
-    longestDistanceMicromiles: convertMilesToMicromiles(longestMi),
-  };
+  return { bestRun, earlierBestRuns, longestRun: buildMeasurement(longestMi, longestMi * 1080) };
 }
 
 function listKinds(targets) {
@@ -60,12 +57,12 @@ describe("calculateRunTargets after the week's first run", () => {
   });
 
   it.each([
-    [1549, ['farther']],
-    [1551, []],
+    [1460, ['farther']],
+    [1461, []],
   ])(
-    'limits the distance to 4.4 mi after a 4 mi run: total %i gives %j',
+    'limits the distance to 3.5 mi after a 3.2 mi run: total %i gives %j',
     (opponentTotal, expectedKinds) => {
-      const recentRuns = buildRecentRuns({ longestMi: 4 });
+      const recentRuns = buildRecentRuns({ longestMi: 3.2 });
 
       const targets = calculateRunTargets(buildPosition([1421], opponentTotal), recentRuns, 'mi');
 
@@ -84,6 +81,26 @@ describe("calculateRunTargets after the week's first run", () => {
       const targets = calculateRunTargets(position, buildRecentRuns(), 'mi');
 
       expect(listKinds(targets)).toEqual(expectedKinds);
+    },
+  );
+
+  it.each([
+    [1786, [{ kind: 'farther', distanceMi: 1.2, paceSecPerMi: 360 }, { kind: 'faster' }]],
+    [1787, [{ kind: 'longRunPace', distanceMi: 7.9, paceSecPerMi: 600 }, { kind: 'faster' }]],
+    [2099, [{ kind: 'longRunPace', distanceMi: 11, paceSecPerMi: 600 }]],
+    [2100, []],
+  ])(
+    'extends a 6:00 mile by at most a quarter, then uses the pace of a 10 mi run: total %i',
+    (opponentTotal, expectedTargets) => {
+      const recentRuns = {
+        bestRun: buildMeasurement(1, 360),
+        earlierBestRuns: [],
+        longestRun: buildMeasurement(10, 6000),
+      };
+
+      const targets = calculateRunTargets(buildPosition([1767], opponentTotal), recentRuns, 'mi');
+
+      expect(targets).toMatchObject(expectedTargets);
     },
   );
 
@@ -132,7 +149,7 @@ describe("calculateRunTargets before the week's first run", () => {
     earlierBestRuns: [buildMeasurement(6, 3600), REFERENCE_RUN, buildMeasurement(2, 1200)],
     longestMi: 6,
   });
-  const NO_RECENT_RUNS = buildRecentRuns({ bestRun: null, longestMi: 0 });
+  const NO_RECENT_RUNS = { bestRun: null, earlierBestRuns: [], longestRun: null };
 
   it('offers the recent weekly best that is nearest to the baseline', () => {
     const position = buildPosition([0], 9000, EARLIER_BESTS_TENTHS);
@@ -147,7 +164,7 @@ describe("calculateRunTargets before the week's first run", () => {
 
     const targets = calculateRunTargets(position, RECENT_RUNS, 'mi');
 
-    expect(listKinds(targets)).toEqual(['usual', 'farther', 'faster']);
+    expect(listKinds(targets)).toEqual(['usual', 'fartherThanUsual', 'fasterThanUsual']);
   });
 
   it('does not promise the lead to a team that already has it', () => {

@@ -52,11 +52,10 @@ export function HomeContent({ home }: HomeContentProps): ReactElement {
           />
         </Card>
       )}
-      {previousWeek && (
+      {previousWeek && !hasWeekEnded && (
         <Card variant="list">
           <SettingsRow
             icon="hourglass-outline"
-
             label={t('home.previousWeek.title')}
             caption={t('home.previousWeek.message', {
               syncDeadline: formatWeekdayTime(previousWeek.closesAt),
@@ -69,7 +68,7 @@ export function HomeContent({ home }: HomeContentProps): ReactElement {
       {bestRun && (
         <BestRunCard bestRun={bestRun} handicap={home.handicap} adjusted={home.adjusted} />
       )}
-      {recap && <RecapCard key={recap.weekId} recap={recap} />}
+      {recap && !hasWeekEnded && <RecapCard key={recap.weekId} recap={recap} />}
       <ReminderOfferCard />
       <Card variant="list">
         <SettingsRow

@@ -53,15 +53,15 @@ export function NoTeamCard({ home }: NoTeamCardProps): ReactElement {
       </WeekCard>
     );
   }
+  const state = home.nextTeamWeekId ? 'assigned' : 'waiting';
+  const date = formatLongWeekId(home.nextTeamWeekId ?? home.nextAssignmentWeekId);
   return (
     <WeekCard home={home}>
       <AppText variant="largeTitle" color="textOnGradient" role="heading">
-        {t('home.waiting.title')}
+        {t(`home.${state}.title`)}
       </AppText>
       <OpenSlotsIllustration />
-      <AppText color="textOnGradient">
-        {t('home.waiting.message', { date: formatLongWeekId(home.nextAssignmentWeekId) })}
-      </AppText>
+      <AppText color="textOnGradient">{t(`home.${state}.message`, { date })}</AppText>
     </WeekCard>
   );
 }

@@ -3,8 +3,9 @@ import { pressByLabel, renderHome } from '../../../test/leagueScreens';
 
 const TITLE = 'Recap: week of Dec 28';
 
-function renderRecap(overrides = {}) {
+function renderRecap(overrides = {}, homeOverrides = {}) {
   return renderHome({
+    ...homeOverrides,
     recap: {
       weekId: '2026-12-28',
       result: 'win',
@@ -31,7 +32,10 @@ it.each([
   ['759.3 to 748.0', {}],
   ['Your best run scored 145.0, which is 6.0 above your baseline.', {}],
   ['Your best run scored 145.0, right on your baseline.', { baselineDifference: 0 }],
-  ['You showed up with 145.0, within 4.0 of your baseline.', { baselineDifference: -4 }],
+  [
+    'Your best run scored 145.0, which is 4.0 below your baseline. Easier weeks are part of running.',
+    { baselineDifference: -4 },
+  ],
   ['Your best run scored 145.0 and started your baseline.', { baselineDifference: null }],
   ['A week off never counts against your baseline.', { bestRaw: 0, baselineDifference: null }],
   ['Most improved: Maya, +8.8 on baseline.', {}],
@@ -45,7 +49,7 @@ it.each([
   ],
   ['Your handicap goes from 49 to 48.', {}],
   ['Your handicap stays at 48.', { handicap: 48 }],
-  ["Your team's month: 2 won, 1 lost, 0 tied.", {}],
+  ['The month for Harbor Hares: 2 won, 1 lost, 0 tied.', {}],
 ])('reads "%s"', async (expectedText, overrides) => {
   await renderRecap(overrides);
 
@@ -56,6 +60,12 @@ it('omits the handicap while it stays at 0', async () => {
   await renderRecap({ handicap: 0, nextHandicap: 0 });
 
   expect(screen.queryByText(/^Your handicap/)).not.toBeOnTheScreen();
+});
+
+it('is absent when the cached week has ended', async () => {
+  await renderRecap({}, { runDeadlineAt: '2027-01-04T05:00:00Z' });
+
+  expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });
 
 it('comes after the status', async () => {

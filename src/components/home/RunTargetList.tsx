@@ -25,6 +25,9 @@ const ICONS_BY_KIND: Record<RunTarget['kind'], IconName> = {
   farther: 'trail-sign',
   faster: 'speedometer',
   usual: 'repeat',
+  fartherThanUsual: 'trail-sign',
+  fasterThanUsual: 'speedometer',
+  longRunPace: 'trail-sign',
   firstMile: 'footsteps',
 };
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildHome } from '../../../dev/inMemoryApi/seedData';
 import { renderHome } from '../../../test/leagueScreens';
 
 const KILOMETERS_PER_MILE = 1.609344;
@@ -52,7 +53,7 @@ it('shows a target in kilometers exactly as the server chose it', async () => {
 
 it.each([
   ['usual', 'Your usual run: 3.0 mi at 9:05/mi adds 188.1 points for the team'],
-  ['firstMile', 'One easy mile: 3.0 mi at 9:05/mi adds 188.1 points for the team'],
+  ['firstMile', 'A short, easy run: 3.0 mi at 9:05/mi adds 188.1 points for the team'],
 ])('shows what the %s target would add', async (kind, expectedLabel) => {
   await renderHome({ ...NO_RUN_HOME, runTargets: [buildTarget({ kind })] });
 
@@ -78,9 +79,27 @@ it.each([
   ['fourthRunner', 'Your team needs a fourth runner.'],
   ['moreRunners', /^Your team needs more runners/],
   ['teammateRun', /^A teammate has yet to run/],
-  ['sharedImprovement', /small gains from several/],
+  ['sharedImprovement', /^Better runs from a few of you/],
+  ['outOfReach', /^This gap is too big to chase safely/],
 ])('says what would help when teamNeed is %s', async (teamNeed, expectedText) => {
   await renderHome({ runTargets: [], teamNeed });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('invites a runner without a run to be the fourth runner', async () => {
+  await renderHome({ ...NO_RUN_HOME, runTargets: [buildTarget()], teamNeed: 'fourthRunner' });
+
+  expect(screen.getByText(/fourth runner, and it could be you/)).toBeOnTheScreen();
+});
+
+it('qualifies a lead over an opponent with fewer scoring runs', async () => {
+  await renderHome({
+    status: { kind: 'protectLead', pointDifference: 12 },
+    margin: 12,
+    opponent: { ...buildHome().opponent, scoringRunCount: 3 },
+    runTargets: [],
+  });
+
+  expect(screen.getByText(/^The other team has 3 of 4 scoring runs/)).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUser } from '../../hooks/accountHooks';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { i18n } from '../../i18n';
 import { spacing } from '../../theme';
 import type { Home } from '../../types/api';
 import { formatPoints } from '../../utils/measurementFormat';
@@ -15,6 +16,20 @@ interface StatusCardProps {
   home: Home;
 }
 
+function describeTeamNeed({ teamNeed, bestRun, team, opponent, margin }: Home): string | null {
+  if (teamNeed === 'fourthRunner' && !bestRun) {
+    return i18n.t('home.teamNeed.fourthRunnerSelf');
+  }
+  if (teamNeed) {
+    return i18n.t(`home.teamNeed.${teamNeed}`);
+  }
+  const isLeading = margin !== null && margin > 0;
+  if (isLeading && team && opponent && opponent.scoringRunCount < team.scoringRunCount) {
+    return i18n.t('home.status.opponentHasFewerRuns', { count: opponent.scoringRunCount });
+  }
+  return null;
+}
+
 export function StatusCard({ home }: StatusCardProps): ReactElement {
   const { t } = useTranslation();
   const { units } = useUser();
@@ -22,6 +37,7 @@ export function StatusCard({ home }: StatusCardProps): ReactElement {
   const { status, team, bestRun, runTargets, teamNeed } = home;
   // A runner who is waiting for a team is also told that no run has qualified yet.
   const statusKind = bestRun ? status.kind : 'noQualifyingRun';
+  const teamNeedText = describeTeamNeed(home);
   return (
     <Card variant="tinted" style={styles.card}>
       <AppText variant="tag" color="primaryText" style={styles.heading}>
@@ -32,13 +48,13 @@ export function StatusCard({ home }: StatusCardProps): ReactElement {
           points: formatPoints(status.pointDifference ?? 0),
         })}
       </AppText>
-      {teamNeed && <AppText style={styles.teamNeed}>{t(`home.teamNeed.${teamNeed}`)}</AppText>}
+      {teamNeedText && <AppText style={styles.teamNeed}>{teamNeedText}</AppText>}
       <RunTargetList targets={runTargets.filter((target) => !target.takesLead)} />
       <RunTargetList targets={runTargets.filter((target) => target.takesLead)} />
       {runTargets.length === 0 && (
         <AppText color="textSecondary">
-          {teamNeed && bestRun
-            ? t('home.teamNeed.outOfReach')
+          {teamNeed
+            ? t('home.status.hint.noLeadTarget')
             : t(`home.status.hint.${statusKind}`, {
                 distance: t(`scoring.minimumDistance.${units}`),
               })}

@@ -53,7 +53,7 @@ export function buildRecapHighlights(recap: Recap): RecapHighlight[] {
   }
   highlights.push({
     icon: 'calendar-outline',
-    text: i18n.t('home.recap.monthRecord', recap.monthRecord),
+    text: i18n.t('home.recap.monthRecord', { teamName: recap.teamName, ...recap.monthRecord }),
   });
   return highlights;
 }

@@ -19,6 +19,10 @@ export const home = {
     title: 'Waiting for team',
     message: 'The next team assignment is on {{date}}.',
   },
+  assigned: {
+    title: 'Your team is ready',
+    message: 'Your week together starts on {{date}}.',
+  },
   break: {
     title: "You're on a break",
     message: 'Your baseline is kept. Come back whenever you feel ready.',
@@ -42,7 +46,9 @@ export const home = {
       closeGap: 'Every point you add to your best run goes to the team.',
       protectLead: 'Your score counts. A better run would widen the lead.',
       waitingForTeam: 'It counts toward your baseline, even without a team.',
+      noLeadTarget: "You've done your part, so there's no need to overdo it.",
     },
+    opponentHasFewerRuns: 'The other team has {{count}} of 4 scoring runs in so far.',
   },
   targets: {
     leadIntro_one: 'This run would take the lead:',
@@ -54,15 +60,19 @@ export const home = {
       farther: 'A bit farther',
       faster: 'A bit faster',
       usual: 'Your usual run',
-      firstMile: 'One easy mile',
+      fartherThanUsual: 'A bit farther than usual',
+      fasterThanUsual: 'A bit faster than usual',
+      longRunPace: 'At the pace of your longest recent run',
+      firstMile: 'A short, easy run',
     },
   },
   teamNeed: {
-    outOfReach: "No need to overdo it: this one isn't yours to win alone.",
     fourthRunner: 'Your team needs a fourth runner.',
-    moreRunners: 'Your team needs more runners. Every run that comes in adds a whole score.',
+    fourthRunnerSelf: 'Your team needs a fourth runner, and it could be you.',
+    moreRunners: 'Your team needs more runners. Each of the first four adds a whole score.',
     teammateRun: 'A teammate has yet to run, and their score could make the difference.',
-    sharedImprovement: 'It will take small gains from several of you.',
+    sharedImprovement: 'Better runs from a few of you could take the lead.',
+    outOfReach: 'This gap is too big to chase safely. Run your own week.',
   },
   bestRun: {
     title: 'Your best this week',
@@ -92,14 +102,16 @@ export const home = {
       firstRun: 'Your best run scored {{score}} and started your baseline.',
       aboveBaseline: 'Your best run scored {{score}}, which is {{points}} above your baseline.',
       atBaseline: 'Your best run scored {{score}}, right on your baseline.',
-      belowBaseline: 'You showed up with {{score}}, within {{points}} of your baseline.',
+      belowBaseline:
+        'Your best run scored {{score}}, which is {{points}} below your baseline. Easier weeks are part of running.',
     },
     mostImproved: 'Most improved: {{name}}, {{points}} on baseline.',
     mostImprovedSelf: 'You were the most improved on your team.',
     unnamedTeammate: 'a teammate',
     handicapChanged: 'Your handicap goes from {{handicap}} to {{nextHandicap}}.',
     handicapUnchanged: 'Your handicap stays at {{handicap}}.',
-    monthRecord: "Your team's month: {{winCount}} won, {{lossCount}} lost, {{tieCount}} tied.",
+    monthRecord:
+      'The month for {{teamName}}: {{winCount}} won, {{lossCount}} lost, {{tieCount}} tied.',
   },
   scoringGuideMessage: 'Points, baselines and handicaps',
 } as const;

@@ -101,6 +101,16 @@ describe('without a team', () => {
     ).toBeOnTheScreen();
   });
 
+  it("states the start date once the runner is on next week's roster", async () => {
+    await renderHome({
+      ...WAITING_HOME,
+      nextTeamWeekId: '2027-01-11',
+      nextAssignmentWeekId: '2027-01-18',
+    });
+
+    expect(screen.getByText('Your week together starts on Monday, January 11.')).toBeOnTheScreen();
+  });
+
   it('says that no run has qualified yet', async () => {
     await renderHome({ ...WAITING_HOME, bestRun: null });
 
