@@ -14,8 +14,8 @@ export const reminders = {
   openSettings: 'Allow notifications',
   notifications: {
     run: {
-      title: 'Got a mile in you this weekend?',
-      body: 'One easy mile puts you on the board. Already ran? Open Relay Five so it counts.',
+      title: 'Time for a run this weekend?',
+      body: 'One easy run puts you on the board. Already ran? Open Relay Five so it counts.',
     },
     sync: {
       title: 'The week ends tonight',

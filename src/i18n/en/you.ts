@@ -32,7 +32,8 @@ export const you = {
       title: 'Injured or traveling?',
       message: 'Step out for as long as you need, and a waiting runner can take your slot.',
       dateTitle: 'Starts {{date}}',
-      dateDescription: 'Until then, your runs count as usual.',
+      dateDescription:
+        "That's the first week whose teams aren't set yet. Until then, your runs count as usual.",
       action: 'Take a break',
       confirmation: "Welcome back! You're in line for a team from {{date}}.",
     },

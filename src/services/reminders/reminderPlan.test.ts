@@ -103,6 +103,25 @@ describe('league reminders', () => {
     expect(Object.keys(triggerTimes)).toEqual(['sync:2027-01-04', 'result:2027-01-04']);
   });
 
+  it('include the next week for a runner who pauses after its rosters are fixed', () => {
+    const triggerTimes = planTriggerTimes({
+      user: { isParticipationPaused: true },
+      home: { nextTeamWeekId: '2027-01-11', nextAssignmentWeekId: '2027-01-18' },
+      now: '2027-01-10T09:00:00Z',
+    });
+
+    expect(Object.keys(triggerTimes).at(-1)).toBe('result:2027-01-11');
+  });
+
+  it('omit the next week for a runner who resumes after its rosters are fixed', () => {
+    const triggerTimes = planTriggerTimes({
+      home: { nextTeamWeekId: null, nextAssignmentWeekId: '2027-01-18' },
+      now: '2027-01-10T09:00:00Z',
+    });
+
+    expect(triggerTimes).not.toHaveProperty('sync:2027-01-11');
+  });
+
   it('are absent during a break', () => {
     const user = { isParticipationPaused: true };
 

@@ -51,11 +51,14 @@ function isTeamExpected(weekId: string, user: User, home: Home): boolean {
   if (weekId < home.weekId) {
     return weekId === home.previousWeek?.weekId || weekId === home.recap?.weekId;
   }
-  // A break starts with the next assignment, so it leaves the current week's reminders in place.
   if (weekId === home.weekId) {
     return home.team !== null;
   }
-  return !user.isParticipationPaused && (home.team !== null || weekId >= home.nextAssignmentWeekId);
+  // Rosters are fixed on Sunday at 09:00 UTC. A later pause or resumption does not change them.
+  if (weekId < home.nextAssignmentWeekId) {
+    return weekId === home.nextTeamWeekId;
+  }
+  return !user.isParticipationPaused;
 }
 
 function planWeekReminders(localMonday: Date, user: User, home: Home): LocalReminder[] {
