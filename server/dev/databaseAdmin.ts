@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { config as loadDotenv } from 'dotenv';
 import pg from 'pg';
 
@@ -14,6 +15,11 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
+}
+
+export function generateTestDatabaseUrl(): string {
+  const databaseName = `relay_five_test_${randomBytes(6).toString('hex')}`;
+  return replaceDatabaseName(getDevDatabaseUrl(), databaseName);
 }
 
 export function getDatabaseName(databaseUrl: string): string {

@@ -1,8 +1,7 @@
 // The dev server as a child process of the app's tests. It reports its port to the parent, and
 // drops its database when the parent disconnects or exits.
 import { once } from 'node:events';
-import { generateTestDatabaseUrl } from '../test/support/testDatabaseUrl.js';
-import { dropDatabase } from './databaseAdmin.js';
+import { dropDatabase, generateTestDatabaseUrl } from './databaseAdmin.js';
 import { startDevServer } from './devServer.js';
 
 const parentDisconnection = once(process, 'disconnect');

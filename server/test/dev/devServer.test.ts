@@ -4,9 +4,8 @@ import { createServer } from 'node:net';
 import pg from 'pg';
 import supertest from 'supertest';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { dropDatabase } from '../../dev/databaseAdmin.js';
+import { dropDatabase, generateTestDatabaseUrl } from '../../dev/databaseAdmin.js';
 import { startDevServer } from '../../dev/devServer.js';
-import { generateTestDatabaseUrl } from '../support/testDatabaseUrl.js';
 
 describe('a dev server on a database that did not exist', () => {
   let databaseUrl, devServer;

@@ -1,11 +1,10 @@
 import { exec } from 'node:child_process';
 import { promisify } from 'node:util';
 import { beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { createDatabase, dropDatabase } from '../../dev/databaseAdmin.js';
+import { createDatabase, dropDatabase, generateTestDatabaseUrl } from '../../dev/databaseAdmin.js';
 import { runInTransaction } from '../../src/db/transaction.js';
 import { createTestUser } from '../support/apiClient.js';
 import { waitForBlockedConnections } from '../support/databaseProbes.js';
-import { generateTestDatabaseUrl } from '../support/testDatabaseUrl.js';
 import { clock, pool } from '../support/testServer.js';
 import { REQUIRED_VARIABLES } from './productionEnvironment.js';
 import { spawnNode, startServerProcess } from './serverProcess.js';

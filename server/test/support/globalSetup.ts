@@ -1,7 +1,11 @@
 import { pino } from 'pino';
-import { createDatabase, dropDatabase, getDatabaseName } from '../../dev/databaseAdmin.js';
+import {
+  createDatabase,
+  dropDatabase,
+  getDatabaseName,
+  generateTestDatabaseUrl,
+} from '../../dev/databaseAdmin.js';
 import { migrateDatabase } from '../../src/db/migrations.js';
-import { generateTestDatabaseUrl } from './testDatabaseUrl.js';
 
 /** Migrates one template database, which each test file clones. */
 export default async function createTemplateDatabase(project) {

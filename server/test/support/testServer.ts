@@ -3,7 +3,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
-import { createDatabase, dropDatabase } from '../../dev/databaseAdmin.js';
+import { createDatabase, dropDatabase, generateTestDatabaseUrl } from '../../dev/databaseAdmin.js';
 import { devSettings } from '../../dev/devSettings.js';
 import { fakeIdentityVerifier } from '../../dev/fakeIdentityVerifier.js';
 import { createFakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
@@ -11,7 +11,6 @@ import { createApp } from '../../src/app.js';
 import { createPool } from '../../src/db/pool.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { createLogger } from '../../src/logger.js';
-import { generateTestDatabaseUrl } from './testDatabaseUrl.js';
 
 /** A Friday in the week 2027-01-04, the first week of its season month. */
 export const DEFAULT_NOW = '2027-01-08T12:00:00Z';
