@@ -1,4 +1,4 @@
-import { addMinutes, min } from 'date-fns';
+import { addMinutes, max, min } from 'date-fns';
 import type { Dependencies } from '../src/dependencies.js';
 import { ApiError } from '../src/http/apiError.js';
 import { recheckDueEntitlements } from '../src/membership/entitlementRecheck.js';
@@ -18,26 +18,30 @@ export async function resetData(
   now: Date,
 ): Promise<void> {
   await eraseDevData(dependencies.pool);
-  await dependencies.clock.setNow(now);
-  if (scenario === 'demo') {
-    await seedDemoLeague(dependencies);
-  }
-  await runDueSteps(dependencies);
+  await dependencies.clock.runFrozenAt(now, async () => {
+    if (scenario === 'demo') {
+      await seedDemoLeague(dependencies);
+    }
+    await runDueSteps(dependencies);
+  });
 }
 
-/** Stops at each week's opening on the way, so that a membership expires in the right week. */
+/** Stops at each week's opensAt on the way, so that a membership expires in the right week. */
 export async function advanceClock(dependencies: DevDependencies, targetTime: Date): Promise<void> {
   const { clock } = dependencies;
-  // The clock keeps running between two requests, so a target within the last minute is accepted.
+  // The clock runs between two requests, so a targetTime within the last minute means "now".
   if (addMinutes(targetTime, 1) < clock.getNow()) {
     throw new ApiError(
       'invalidRequest',
       `now must not be before ${clock.getNow().toISOString()}, received ${targetTime.toISOString()}`,
     );
   }
+  const endTime = max([targetTime, clock.getNow()]);
   do {
-    await clock.setNow(min([targetTime, getOpensAt(getNextAssignmentWeekId(clock.getNow()))]));
-    await recheckDueEntitlements(dependencies);
-    await runDueSteps(dependencies);
-  } while (clock.getNow() < targetTime);
+    const nextOpensAt = getOpensAt(getNextAssignmentWeekId(clock.getNow()));
+    await clock.runFrozenAt(min([endTime, nextOpensAt]), async () => {
+      await recheckDueEntitlements(dependencies);
+      await runDueSteps(dependencies);
+    });
+  } while (clock.getNow() < endTime);
 }

@@ -3,9 +3,10 @@ import type { Clock } from '../src/clock.js';
 
 /** The system time plus an offset. The offset is stored, so it survives a restart. */
 export interface DevClock extends Clock {
-  /** False for a database that has never been seeded or reset. */
+  /** False until a `runFrozenAt` task has succeeded on this database. */
   hasStoredOffset(): boolean;
-  setNow(now: Date): Promise<void>;
+  /** Freezes the clock at `now` while `task` runs. After a success, the clock runs on from `now`. */
+  runFrozenAt(now: Date, task: () => Promise<void>): Promise<void>;
 }
 
 export async function loadDevClock(pool: Pool): Promise<DevClock> {
@@ -16,11 +17,18 @@ export async function loadDevClock(pool: Pool): Promise<DevClock> {
     'SELECT offset_ms AS "offsetMs" FROM dev.clock',
   );
   let offsetMs = rows[0]!.offsetMs;
+  let frozenNow: Date | null = null;
 
   return {
-    getNow: () => new Date(Date.now() + (offsetMs ?? 0)),
+    getNow: () => frozenNow ?? new Date(Date.now() + (offsetMs ?? 0)),
     hasStoredOffset: () => offsetMs !== null,
-    async setNow(now) {
+    async runFrozenAt(now, task) {
+      frozenNow = now;
+      try {
+        await task();
+      } finally {
+        frozenNow = null;
+      }
       offsetMs = now.getTime() - Date.now();
       await pool.query('UPDATE dev.clock SET offset_ms = $1', [offsetMs]);
     },

@@ -1,7 +1,9 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
-import { ApiError } from '../src/http/apiError.js';
 import { instantSchema } from '../src/http/commonSchemas.js';
+import { createErrorHandler } from '../src/http/errorHandler.js';
+import { createRequestLogger } from '../src/http/requestLog.js';
+import { parseRequestPart } from '../src/http/route.js';
 import { getClosesAt, getWeekId } from '../src/rules/weeks.js';
 import { DEMO_TIME_ZONE } from './demoSeed.js';
 import { advanceClock, resetData, type DevDependencies } from './devActions.js';
@@ -13,37 +15,28 @@ const resetRequestSchema = z.object({
 });
 const clockRequestSchema = z.object({ now: instantSchema });
 
-const handleDevError: express.ErrorRequestHandler = (error, _request, response, next) => {
-  if (error instanceof z.ZodError || error instanceof ApiError) {
-    const message = error instanceof z.ZodError ? z.prettifyError(error) : error.message;
-    response.status(400).json({ error: { code: 'invalidRequest', message } });
-  } else {
-    next(error);
-  }
-};
-
 export function createDevRouter(dependencies: DevDependencies, scheduler: DevScheduler): Router {
-  function describeClock(): { now: Date; nextWeekAt: Date } {
+  function buildClockResponse(): { now: Date; nextWeekAt: Date } {
     const now = dependencies.clock.getNow();
     return { now, nextWeekAt: getClosesAt(getWeekId(now, DEMO_TIME_ZONE)) };
   }
 
   return Router()
-    .use(express.json())
+    .use(createRequestLogger(dependencies.logger), express.json())
     .get('/clock', (_request, response) => {
-      response.json(describeClock());
+      response.json(buildClockResponse());
     })
     .post('/clock', async (request, response) => {
-      const { now } = clockRequestSchema.parse(request.body);
+      const { now } = parseRequestPart(request, 'body', clockRequestSchema);
       await scheduler.runWhilePaused(() => advanceClock(dependencies, new Date(now)));
-      response.json(describeClock());
+      response.json(buildClockResponse());
     })
     .post('/reset', async (request, response) => {
-      const { scenario, now } = resetRequestSchema.parse(request.body);
+      const { scenario, now } = parseRequestPart(request, 'body', resetRequestSchema);
       await scheduler.runWhilePaused(() =>
         resetData(dependencies, scenario, new Date(now ?? Date.now())),
       );
-      response.json(describeClock());
+      response.json(buildClockResponse());
     })
-    .use(handleDevError);
+    .use(createErrorHandler(dependencies.logger));
 }

@@ -49,7 +49,7 @@ describe('a dev server on a database that did not exist', () => {
 
   // The seed uses the process's time zone, so these are local times.
   it.each([
-    '2027-02-01T00:00:01',
+    '2027-02-01T00:00:00',
     '2027-02-10T12:00:00',
     '2027-03-14T23:50:00',
     '2028-01-01T09:00:00',
@@ -77,10 +77,20 @@ describe('a dev server on a database that did not exist', () => {
     });
   });
 
-  it('refuses to move the clock backward', async () => {
+  it('returns 400 when now is more than a minute in the past', async () => {
     const response = await createClient().post('/dev/clock').send({ now: '2020-01-01T00:00:00Z' });
 
     expect(response.status).toBe(400);
+  });
+
+  it('keeps the current time when now is less than a minute in the past', async () => {
+    await createClient()
+      .post('/dev/reset')
+      .send({ scenario: 'empty', now: '2031-05-05T12:00:00Z' });
+
+    const { body } = await createClient().post('/dev/clock').send({ now: '2031-05-05T11:59:50Z' });
+
+    expect(body.now).toMatch(/^2031-05-05T12/);
   });
 
   it('keeps the clock offset across a restart', async () => {
