@@ -5,7 +5,7 @@ import { createTestEnvironment } from './testEnvironment';
 
 const ENTITLEMENT_ROUTE = 'PUT /me/entitlement';
 
-/** An environment that opens on Membership. `billing` replaces members of the fake store. */
+/** Opens on Membership, with Google Play under either preset. `billing` overrides the fake store. */
 export function createNonMemberEnvironment({
   membershipState = 'none',
   deviceState = {},
@@ -15,7 +15,7 @@ export function createNonMemberEnvironment({
     apiState: { user: buildUser({ membershipState }) },
     deviceState,
   });
-  Object.assign(environment.adapters.billing, billing);
+  Object.assign(environment.adapters.billing, { store: 'google', ...billing });
   return environment;
 }
 

@@ -3,7 +3,6 @@ import type { HealthAccess } from '../../src/adapters/health/healthReader';
 import type { Reminder } from '../../src/adapters/reminders/reminderScheduler';
 import type { StoredSession } from '../../src/adapters/tokenStorage';
 import type { MembershipState, SyncedRun } from '../../src/types/api';
-import { SEEDED_RUNNER_TOKEN } from './fakeIdentityProvider';
 
 /** The state of the phone behind every fake adapter. The dev panel and tests change it. */
 export interface FakeDeviceState {
@@ -14,9 +13,10 @@ export interface FakeDeviceState {
   workouts: SyncedRun[];
   deletedWorkoutIds: string[];
   billingState: MembershipState;
-  purchaseId: string;
-  /** The user who made the purchase, or null when `billingState` was only set directly. */
-  purchaserUserId: string | null;
+  /** A subscription's id is the id of the user who bought it. */
+  purchaseId: string | null;
+  /** The user who bought or restored the subscription. Null when a test set only `billingState`. */
+  purchaseOwnerId: string | null;
   hasNotificationPermission: boolean;
   reminders: readonly Reminder[];
 }
@@ -31,8 +31,8 @@ export const INITIAL_DEVICE_STATE: FakeDeviceState = {
   workouts: [],
   deletedWorkoutIds: [],
   billingState: 'none',
-  purchaseId: SEEDED_RUNNER_TOKEN,
-  purchaserUserId: null,
+  purchaseId: null,
+  purchaseOwnerId: null,
   hasNotificationPermission: false,
   reminders: [],
 };

@@ -1,6 +1,6 @@
 import type { IdentityProvider } from '../../src/adapters/identity/identityProvider';
 
-/** The dev server seeds a runner with this subject. */
+/** The dev server seeds a runner with this identity token. */
 export const SEEDED_RUNNER_TOKEN = 'demo-sam';
 
 /** Apple's button signs in as the seeded runner, and Google's as a new one. */

@@ -10,7 +10,7 @@ import { ScrollContent } from '../../src/components/layout/ScrollContent';
 import type { SessionManager } from '../../src/services/sessionManager';
 import { createThemedStyles, SCREEN_MARGIN, spacing } from '../../src/theme';
 import { DeviceControls } from './DeviceControls';
-import { advanceToNextWeek, recordWorkout, resetEverything } from './panelActions';
+import { advanceToNextWeek, recordWorkout, resetDeviceAndServer } from './panelActions';
 import { WorkoutForm } from './WorkoutForm';
 
 interface DevPanelProps {
@@ -53,7 +53,7 @@ export function DevPanel({ sessionManager }: DevPanelProps): ReactElement {
             <ScrollContent>
               {errorMessage !== null && <ErrorNotice message={errorMessage} />}
               <WorkoutForm onSubmit={(details) => closeAfterAction(recordWorkout(details))} />
-              <DeviceControls />
+              <DeviceControls sessionManager={sessionManager} />
               <Button
                 label="Advance to next week"
                 variant="tonal"
@@ -64,7 +64,7 @@ export function DevPanel({ sessionManager }: DevPanelProps): ReactElement {
                 label="Reset phone and server"
                 variant="destructive"
                 isCompact
-                onPress={() => closeAfterAction(resetEverything(sessionManager))}
+                onPress={() => closeAfterAction(resetDeviceAndServer(sessionManager))}
               />
             </ScrollContent>
           </ScreenFrame>

@@ -1,10 +1,17 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Card } from '../../src/components/common/Card';
+import type { SessionManager } from '../../src/services/sessionManager';
 import { devDevice } from '../devDevice';
+import { setBillingState } from '../fakes/fakeBilling';
 import { OptionGroup } from './OptionGroup';
+import { setHealthAccess } from './panelActions';
 
-export function DeviceControls(): ReactElement {
+interface DeviceControlsProps {
+  sessionManager: SessionManager;
+}
+
+export function DeviceControls({ sessionManager }: DeviceControlsProps): ReactElement {
   const device = useStore(devDevice);
   return (
     <Card>
@@ -12,7 +19,7 @@ export function DeviceControls(): ReactElement {
         label="Health access"
         options={['granted', 'denied', 'noWorkoutsVisible']}
         selectedOption={device.healthAccess}
-        onSelect={(healthAccess) => devDevice.setState({ healthAccess })}
+        onSelect={(healthAccess) => setHealthAccess(sessionManager, healthAccess)}
       />
       <OptionGroup
         label="Network"
@@ -20,12 +27,14 @@ export function DeviceControls(): ReactElement {
         selectedOption={device.isOffline ? 'offline' : 'online'}
         onSelect={(networkState) => devDevice.setState({ isOffline: networkState === 'offline' })}
       />
-      <OptionGroup
-        label="Billing"
-        options={['none', 'trial', 'active', 'expired']}
-        selectedOption={device.billingState}
-        onSelect={(billingState) => devDevice.setState({ billingState })}
-      />
+      {device.storedSession && (
+        <OptionGroup
+          label="Billing"
+          options={['none', 'trial', 'active', 'expired']}
+          selectedOption={device.billingState}
+          onSelect={(billingState) => setBillingState(devDevice, billingState)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { addSeconds } from 'date-fns/addSeconds';
+import type { HealthAccess } from '../../src/adapters/health/healthReader';
 import type { SessionManager } from '../../src/services/sessionManager';
 import type { SyncedRun } from '../../src/types/api';
 import { devDevice } from '../devDevice';
@@ -22,13 +23,19 @@ export async function recordWorkout(details: WorkoutDetails): Promise<void> {
   devDevice.setState(({ workouts }) => ({ workouts: [...workouts, workout] }));
 }
 
+/** Syncs afterwards, as the app does when it returns from the system settings. */
+export function setHealthAccess(sessionManager: SessionManager, healthAccess: HealthAccess): void {
+  devDevice.setState({ healthAccess });
+  void sessionManager.store.getState().userSession?.runSync.syncNow();
+}
+
 export async function advanceToNextWeek(sessionManager: SessionManager): Promise<void> {
   const { nextWeekAt } = await synchronizeClock();
   await advanceClock(nextWeekAt);
   await sessionManager.store.getState().userSession?.queryClient.invalidateQueries();
 }
 
-export async function resetEverything(sessionManager: SessionManager): Promise<void> {
+export async function resetDeviceAndServer(sessionManager: SessionManager): Promise<void> {
   const { userSession } = sessionManager.store.getState();
   if (userSession) {
     await sessionManager.signOut(userSession);

@@ -84,7 +84,8 @@ async function enrollRunner(dependencies: Dependencies, runner: DemoRunner): Pro
   await saveProfile(dependencies, user.id, { displayName, units: 'mi', timeZone: DEMO_TIME_ZONE });
   await submitEntitlement(dependencies, user.id, {
     store: 'google',
-    purchaseToken: `active:${identityToken}`,
+    // The dev panel's billing control addresses a subscription by its user's id.
+    purchaseToken: `active:${user.id}`,
   });
   return { ...runner, userId: user.id };
 }
@@ -114,7 +115,7 @@ async function seedCurrentWeek(
   members: DemoMember[],
   weekId: WeekId,
 ): Promise<void> {
-  // Halfway through the elapsed part of the week is in the past on any day.
+  // The midpoint of the elapsed part of the week is in the past on any day.
   const startAt = new Date(
     (getWeekStartAt(weekId).getTime() + dependencies.clock.getNow().getTime()) / 2,
   );
