@@ -29,9 +29,7 @@ const runTargetSchema = z
         'longRunPace',
         'firstMile',
       ])
-      .describe(
-        "Before the week's first run, usual or firstMile comes first. Every other target takes the lead",
-      ),
+      .describe("Before the week's first run, usual or firstMile comes first"),
     distanceMi: z.number().describe("A whole number of tenths in the caller's units"),
     paceSecPerMi: z.number().describe("A whole number of seconds in the caller's units"),
     pointGain: pointsSchema.describe("The least that the run would add to the team's total"),

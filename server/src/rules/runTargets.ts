@@ -1,5 +1,9 @@
 import { calculateSum } from './arithmetic.js';
-import { calculateRequiredTotalTenths, type MatchupPosition } from './homeStatus.js';
+import {
+  calculateHomeStatus,
+  calculateRequiredTotalTenths,
+  type MatchupPosition,
+} from './homeStatus.js';
 import { calculatePaceSecPerMi, calculateRawScoreTenths, type RunMeasurement } from './rawScore.js';
 import {
   calculatePlanMicromiles,
@@ -55,8 +59,8 @@ interface Suggestion {
   plan: RunPlan;
 }
 
-function getOwnScore({ standing }: MatchupPosition): WeeklyScore {
-  return standing.entries.find((entry) => entry.runner.isSelf)!.score;
+function getOwnEntry({ standing }: MatchupPosition): { score: WeeklyScore; counts: boolean } {
+  return standing.entries.find((entry) => entry.runner.isSelf)!;
 }
 
 /**
@@ -74,7 +78,9 @@ function calculateLeadRawScoreTenths(position: MatchupPosition): number | null {
     .sort((left, right) => right - left)
     .slice(0, COUNTING_SCORE_COUNT - 1);
   return (
-    requiredTotalTenths - calculateSum(teammateScoresTenths) - getOwnScore(position).handicapTenths
+    requiredTotalTenths -
+    calculateSum(teammateScoresTenths) -
+    getOwnEntry(position).score.handicapTenths
   );
 }
 
@@ -126,18 +132,18 @@ function listPacePlans(basis: RunMeasurement, unit: DistanceUnit): RunPlan[] {
   return plans;
 }
 
-/** At most one run that reaches `leadScoreTenths` by distance, and one that does so by pace. */
-function listLeadSuggestions(
+/** At most one run that reaches `rawScoreTenths` by distance, and one that does so by pace. */
+function listSuggestions(
   { bestRun, longestRun }: RecentRuns,
   usualRun: RunMeasurement | undefined,
-  leadScoreTenths: number,
+  rawScoreTenths: number,
   unit: DistanceUnit,
 ): Suggestion[] {
   if (!longestRun) {
     return [];
   }
   function findSuggestion(kind: RunTarget['kind'], plans: RunPlan[]): Suggestion | undefined {
-    const plan = plans.find((candidate) => calculatePlanScoreTenths(candidate) >= leadScoreTenths);
+    const plan = plans.find((candidate) => calculatePlanScoreTenths(candidate) >= rawScoreTenths);
     return plan && { kind, plan };
   }
 
@@ -166,19 +172,27 @@ function selectSuggestions(
   recentRuns: RecentRuns,
   unit: DistanceUnit,
 ): Suggestion[] {
-  const leadScoreTenths = calculateLeadRawScoreTenths(position);
-  const usualRun = findUsualRun(recentRuns.earlierBestRuns, getOwnScore(position).baselineTenths);
+  const { score, counts } = getOwnEntry(position);
+  const usualRun = findUsualRun(recentRuns.earlierBestRuns, score.baselineTenths);
+  const leadRawScoreTenths = calculateLeadRawScoreTenths(position);
   const leadSuggestions =
-    leadScoreTenths === null
+    leadRawScoreTenths === null
       ? []
-      : listLeadSuggestions(recentRuns, usualRun, leadScoreTenths, unit);
-  if (recentRuns.bestRun || leadSuggestions.some(({ kind }) => kind === 'usual')) {
+      : listSuggestions(recentRuns, usualRun, leadRawScoreTenths, unit);
+
+  if (!recentRuns.bestRun && !leadSuggestions.some(({ kind }) => kind === 'usual')) {
+    const firstSuggestion: Suggestion = usualRun
+      ? { kind: 'usual', plan: roundRunToPlan(usualRun, unit) }
+      : { kind: 'firstMile', plan: FIRST_MILE_PLANS[unit] };
+    return [firstSuggestion, ...leadSuggestions];
+  }
+  if (counts || leadSuggestions.length > 0) {
     return leadSuggestions;
   }
-  const firstSuggestion: Suggestion = usualRun
-    ? { kind: 'usual', plan: roundRunToPlan(usualRun, unit) }
-    : { kind: 'firstMile', plan: FIRST_MILE_PLANS[unit] };
-  return [firstSuggestion, ...leadSuggestions];
+  // A fifth scorer can still raise the total by passing the fourth score.
+  const countingRawScoreTenths =
+    score.bestRawTenths + calculateHomeStatus(position).differenceTenths!;
+  return listSuggestions(recentRuns, usualRun, countingRawScoreTenths, unit);
 }
 
 export function calculateRunTargets(

@@ -151,10 +151,10 @@ describe('calculateRunTargets over generated matchups', () => {
     });
   });
 
-  it("offers only runs that take the lead after the week's first run", () => {
+  it("offers only runs that raise the total after the week's first run", () => {
     assertForEveryTarget(({ scenario, target }) => {
       fc.pre(scenario.bestRun !== null);
-      expect(target.takesLead).toBe(true);
+      expect(target.gainTenths).toBeGreaterThan(0);
     });
   });
 
@@ -198,7 +198,7 @@ describe('calculateRunTargets over generated matchups', () => {
         [fasterRun, slowerRun].every(isWithinDistanceAndPaceLimits) &&
         scenario.calculateOutcome(slowerRun).takesLead;
       if (isFartherRunEnough) {
-        expect(targets.map((target) => target.kind)).toContain('farther');
+        expect(targets[0]).toMatchObject({ kind: 'farther', takesLead: true });
       }
     });
   });

@@ -48,6 +48,15 @@ describe("calculateRunTargets after the week's first run", () => {
     expect(targets).toMatchObject([{ distanceMi: 3.2 }, { paceSecPerMi: 539 }]);
   });
 
+  it('offers a fifth scorer the runs that would count while the team leads', () => {
+    const position = buildPosition([1421, 1500, 1500, 1500, 1440], 1000);
+
+    expect(calculateRunTargets(position, buildRecentRuns(), 'mi')).toMatchObject([
+      { kind: 'farther', distanceMi: 3.3, takesLead: false },
+      { kind: 'faster', paceSecPerMi: 530, takesLead: false },
+    ]);
+  });
+
   it('makes a fifth scorer pass the fourth score before the total rises', () => {
     const position = buildPosition([1421, 1500, 1500, 1500, 1440], 5945);
 
