@@ -1,4 +1,10 @@
-import { getVisibleText, pressButton, signInAsSeededRunner, syncNow } from './support/appActions';
+import {
+  getVisibleText,
+  openTab,
+  pressButton,
+  signInAsSeededRunner,
+  syncNow,
+} from './support/appActions';
 import { advanceToNextWeek, recordWorkout } from './support/devPanel';
 import { expect, test } from './support/fixtures';
 
@@ -36,6 +42,25 @@ test('a dismissed recap stays dismissed on the server', async ({ page, server })
 
   await expect(getVisibleText(page, /^Recap/)).toBeHidden();
   await expect.poll(() => sam.sendRequest('GET', '/home')).toMatchObject({ recap: null });
+});
+
+test("a runner who pauses on Sunday after 09:00 UTC plays the next week's matchup", async ({
+  page,
+  server,
+}) => {
+  await server.advanceClock('2027-01-10T15:00:00Z');
+  await page.reload();
+  await signInAsSeededRunner(page);
+  await openTab(page, 'You');
+  await pressButton(page, /^Take a break\./);
+
+  await pressButton(page, 'Take a break');
+
+  await expect(getVisibleText(page, 'Your break starts Monday, January 18.')).toBeVisible();
+  await server.advanceClock('2027-01-12T15:00:00Z');
+  await page.reload();
+  await expect(getVisibleText(page, 'Week of Jan 11')).toBeVisible();
+  await expect(getVisibleText(page, 'Your break is coming up')).toBeVisible();
 });
 
 test('a reported name is hidden from the reporter, and its score stays', async ({ page }) => {
