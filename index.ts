@@ -8,6 +8,7 @@ import { systemClock } from './src/adapters/clock';
 import { createAppleHealthReader } from './src/adapters/health/appleHealthReader';
 import { createHealthConnectReader } from './src/adapters/health/healthConnectReader';
 import { createAuthSessionIdentityProvider } from './src/adapters/identity/authSessionIdentityProvider';
+import { registerNativeAppearance } from './src/adapters/nativeAppearance';
 import { createNetInfoConnectivity } from './src/adapters/netInfoConnectivity';
 import { notificationReminderScheduler } from './src/adapters/reminders/notificationReminderScheduler';
 import { secureTokenStorage } from './src/adapters/secureTokenStorage';
@@ -30,4 +31,5 @@ const adapters: Adapters = {
 const sessionManager = createSessionManager(adapters);
 
 registerBackgroundSync(adapters, sessionManager);
+registerNativeAppearance();
 registerRootComponent(() => createElement(App, { adapters, sessionManager }));

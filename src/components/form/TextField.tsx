@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useIsDarkMode, usePalette } from '../../theme';
+import { usePalette } from '../../theme';
 import { FormField, type FormFieldProps } from './FormField';
 import { useInputStyles } from './useInputStyles';
 
@@ -17,13 +17,11 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useInputStyles();
   const palette = usePalette();
-  const isDarkMode = useIsDarkMode();
   return (
     <FormField label={label} hint={hint} errorMessage={errorMessage} accessory={accessory}>
       <TextInput
         aria-label={label}
         autoCorrect={false}
-        keyboardAppearance={isDarkMode ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
         selectionColor={palette.primary}
         style={[styles.box, styles.text, errorMessage !== undefined && styles.invalid]}
