@@ -36,3 +36,10 @@ it("uses the locale's order of day and month", () => {
     '9 January 2027',
   );
 });
+
+it("uses the runtime's own time zone when it lacks the profile's", () => {
+  const runtimeTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const expectedTime = createDateFormatters('en-US', runtimeTimeZone).formatTime(INSTANT);
+
+  expect(createDateFormatters('en-US', 'Europe/Unknown').formatTime(INSTANT)).toBe(expectedTime);
+});

@@ -1,3 +1,5 @@
+import { resolveTimeZone } from './timeZones';
+
 type DateFormatter = (instant: string | number | Date) => string;
 
 /** The examples are in en-US. */
@@ -18,7 +20,9 @@ export interface DateFormatters {
   formatLongWeekId: (weekId: string) => string;
 }
 
-export function createDateFormatters(locale: string, timeZone: string): DateFormatters {
+export function createDateFormatters(locale: string, profileTimeZone: string): DateFormatters {
+  const timeZone = resolveTimeZone(profileTimeZone);
+
   function createFormatter(options: Intl.DateTimeFormatOptions): DateFormatter {
     const format = new Intl.DateTimeFormat(locale, options);
     return (instant) => format.format(new Date(instant));

@@ -69,6 +69,20 @@ function isTimeZoneSupported(timeZone: string): boolean {
 }
 
 /** An older phone can lack a recent name, such as "Europe/Kyiv", and throws when it formats in it. */
-export function findSupportedName({ name, aliases }: TimeZoneOption): string | undefined {
+export function findSupportedName({
+  name,
+  aliases,
+}: Pick<TimeZoneOption, 'name' | 'aliases'>): string | undefined {
   return [name, ...aliases].find(isTimeZoneSupported);
+}
+
+/**
+ * A name of `timeZone` that this phone can format in, because another phone may have saved it.
+ * Undefined, which selects the phone's own zone in Intl, when there is none.
+ */
+export function resolveTimeZone(timeZone: string): string | undefined {
+  return findSupportedName({
+    name: timeZone,
+    aliases: findTimeZoneOption(timeZone)?.aliases ?? [],
+  });
 }
