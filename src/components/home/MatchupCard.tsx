@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
@@ -12,11 +12,18 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { describeMargin, describeScoreboard } from '../matchup/matchupText';
 import { Scoreboard, type ScoreboardColors } from '../matchup/Scoreboard';
+import { useCountdownText } from './useCountdownText';
 import { WeekCard } from './WeekCard';
 
 interface MatchupCardProps {
   home: Home;
   team: HomeTeam;
+}
+
+interface MatchupButtonProps {
+  home: Home;
+  summary: string;
+  children: ReactNode;
 }
 
 const SCOREBOARD_COLORS: ScoreboardColors = {
@@ -32,19 +39,33 @@ const GAP_BAR_COLORS: GapBarColors = {
   centerMark: 'textOnGradient',
 };
 
-export function MatchupCard({ home, team }: MatchupCardProps): ReactElement {
+/**
+ * A screen reader announces a button's label instead of its content, so the label includes the
+ * countdown. A tick does not rerender `children`.
+ */
+function MatchupButton({ home, summary, children }: MatchupButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const countdownText = useCountdownText(home.runDeadlineAt);
+  return (
+    <Touchable
+      label={joinLabelParts([t('home.matchupLabel', { summary }), countdownText])}
+      onPress={() => navigation.navigate('Matchup', { weekId: home.weekId })}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+export function MatchupCard({ home, team }: MatchupCardProps): ReactElement {
+  const { t } = useTranslation();
   const isNarrowLayout = useIsNarrowLayout();
-  const { weekId, opponent, margin } = home;
+  const { opponent, margin } = home;
   const marginText = describeMargin(margin, { isFinal: false });
   const scoringRunsText = t('home.scoringRuns', { count: team.scoringRunCount });
   const summary = joinLabelParts([describeScoreboard(team, opponent), marginText, scoringRunsText]);
   return (
-    <Touchable
-      label={t('home.matchupLabel', { summary })}
-      onPress={() => navigation.navigate('Matchup', { weekId })}
-    >
+    <MatchupButton home={home} summary={summary}>
       <WeekCard home={home}>
         <Scoreboard
           team={team}
@@ -69,7 +90,7 @@ export function MatchupCard({ home, team }: MatchupCardProps): ReactElement {
           <Icon name="chevron-forward" size={14} color="textOnGradient" />
         </View>
       </WeekCard>
-    </Touchable>
+    </MatchupButton>
   );
 }
 

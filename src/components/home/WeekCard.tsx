@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles, radii, spacing, usePalette } from '../../theme';
 import type { Home } from '../../types/api';
 import { AppText } from '../common/AppText';
-import { Countdown } from './Countdown';
+import { useCountdownText } from './useCountdownText';
 
 interface WeekCardProps {
   home: Pick<Home, 'weekId' | 'runDeadlineAt'>;
@@ -31,20 +32,29 @@ function GradientBackground(): ReactElement {
   );
 }
 
+/** A separate component, so that a tick rerenders no other text. */
+function Countdown({ deadlineAt }: { deadlineAt: string }): ReactElement {
+  return (
+    <AppText variant="label" color="highlightOnGradient">
+      {useCountdownText(deadlineAt)}
+    </AppText>
+  );
+}
+
 /** Home's gradient card: the week and its countdown, above `children`. */
 export function WeekCard({ home, children }: WeekCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatWeekId } = useDateFormatters();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <View style={styles.card}>
       <GradientBackground />
       <View style={styles.header}>
-        <AppText variant="rowTitle" color="textOnGradient">
+        <AppText variant={isNarrowLayout ? 'label' : 'rowTitle'} color="textOnGradient">
           {t('common.weekOf', { date: formatWeekId(home.weekId) })}
         </AppText>
-        {/* The key makes a new week read the clock at once, instead of at the next tick. */}
-        <Countdown key={home.weekId} deadlineAt={home.runDeadlineAt} />
+        <Countdown deadlineAt={home.runDeadlineAt} />
       </View>
       {children}
     </View>
@@ -64,6 +74,6 @@ const useStyles = createThemedStyles((palette) => ({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    gap: spacing.xs,
+    columnGap: spacing.sm,
   },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName, type TextVariant } from '../../theme';
 import { formatPoints } from '../../utils/measurementFormat';
 import { AppText } from '../common/AppText';
-import { describeScoreboard, type TeamScore } from './matchupText';
+import type { TeamScore } from './matchupText';
 
 export type ScoreboardColors = Record<'teamName' | 'teamTotal' | 'opponent', ColorName>;
 
@@ -42,7 +42,7 @@ export function Scoreboard({
   teamTotalVariant,
 }: ScoreboardProps): ReactElement {
   return (
-    <View accessible aria-label={describeScoreboard(team, opponent)}>
+    <View>
       <View style={styles.names}>
         <AppText variant="label" color={colors.teamName} style={styles.teamName}>
           {team.name}

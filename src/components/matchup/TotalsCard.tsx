@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Separator } from '../common/Separator';
-import { describeMargin, describeProjection } from './matchupText';
+import { describeMargin, describeProjection, describeScoreboard } from './matchupText';
 import { Scoreboard, type ScoreboardColors } from './Scoreboard';
 
 interface TotalsCardProps {
@@ -34,7 +34,9 @@ export function TotalsCard({ matchup }: TotalsCardProps): ReactElement {
   const isFinal = matchup.weekState === 'final';
   return (
     <Card style={styles.card}>
-      <Scoreboard team={team} opponent={opponent} colors={SCOREBOARD_COLORS} />
+      <View accessible aria-label={describeScoreboard(team, opponent)}>
+        <Scoreboard team={team} opponent={opponent} colors={SCOREBOARD_COLORS} />
+      </View>
       {margin !== null && <GapBar margin={margin} colors={GAP_BAR_COLORS} />}
       <View style={[styles.marginRow, opponent && styles.centered]}>
         {isFinal && (

@@ -1,8 +1,7 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { useRunSync } from '../../hooks/syncHooks';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
-import { useNow } from '../../hooks/useNow';
 
 /** Both are "7:42 PM" for today. */
 interface LastSyncedLabels {
@@ -17,13 +16,12 @@ export function useLastSyncedLabels(): LastSyncedLabels | null {
   const { t } = useTranslation();
   const { lastSyncedAt } = useRunSync();
   const { formatDay, formatLongDate, formatTime } = useDateFormatters();
-  const now = useNow(millisecondsInMinute);
+  const currentDate = useClockSelector(formatLongDate);
   if (lastSyncedAt === null) {
     return null;
   }
   const time = formatTime(lastSyncedAt);
-  // `now` ticks once a minute, so a sync can be more recent.
-  if (new Date(lastSyncedAt) > now || formatLongDate(lastSyncedAt) === formatLongDate(now)) {
+  if (formatLongDate(lastSyncedAt) === currentDate) {
     return { short: time, full: time };
   }
   const day = formatDay(lastSyncedAt);

@@ -35,7 +35,7 @@ describe('with a matchup', () => {
     await renderHome();
 
     expect(screen.getByLabelText(/^Matchup/)).toHaveAccessibleName(
-      'Matchup: Harbor Hares 761.1. Ridge Foxes 763.8. Behind by 2.7. 4 of 4 scoring runs are in',
+      'Matchup: Harbor Hares 761.1. Ridge Foxes 763.8. Behind by 2.7. 4 of 4 scoring runs are in. 2d 12h to Monday close',
     );
   });
 

@@ -1,14 +1,6 @@
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
-import type { ReactElement } from 'react';
-import { useNow } from '../../hooks/useNow';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { i18n } from '../../i18n';
-import { AppText } from '../common/AppText';
-
-interface CountdownProps {
-  deadlineAt: string;
-}
-
-const TICK_INTERVAL_MS = 10_000;
 
 function formatCountdown(remainingMs: number): string {
   if (remainingMs <= 0) {
@@ -26,12 +18,6 @@ function formatCountdown(remainingMs: number): string {
     : i18n.t('home.countdown.minutes', { minutes });
 }
 
-/** Holds the current time itself, so that a tick rerenders nothing else on Home. */
-export function Countdown({ deadlineAt }: CountdownProps): ReactElement {
-  const now = useNow(TICK_INTERVAL_MS);
-  return (
-    <AppText variant="label" color="highlightOnGradient">
-      {formatCountdown(Date.parse(deadlineAt) - now.getTime())}
-    </AppText>
-  );
+export function useCountdownText(deadlineAt: string): string {
+  return useClockSelector((now) => formatCountdown(Date.parse(deadlineAt) - now.getTime()));
 }
