@@ -13,15 +13,16 @@ interface ScreenFrameProps {
 export function ScreenFrame({ hasTabBar = false, children }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   return (
-    // Android draws edge to edge and does not resize the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView edges={hasTabBar ? ['top'] : ['top', 'bottom']} style={styles.page}>
+    <SafeAreaView edges={hasTabBar ? ['top'] : ['top', 'bottom']} style={styles.page}>
+      {/* Android draws edge to edge and does not resize the window, so it needs the padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
         {children}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.background },
+  content: { flex: 1 },
 }));
