@@ -1,3 +1,4 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
@@ -14,6 +15,7 @@ interface BaselineCardProps {
 }
 
 const MAX_TREND_POINT_COUNT = 52;
+const MAX_WEEK_COUNT_WITHOUT_YEAR = 26;
 
 function selectTrendPoints(weeks: readonly HistoryWeek[]): { weekId: string; baseline: number }[] {
   return weeks
@@ -24,7 +26,7 @@ function selectTrendPoints(weeks: readonly HistoryWeek[]): { weekId: string; bas
 
 export function BaselineCard({ weeks }: BaselineCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatWeekId } = useDateFormatters();
+  const { formatWeekId, formatWeekIdWithYear } = useDateFormatters();
   const points = selectTrendPoints(weeks);
   const firstPoint = points.at(0);
   const lastPoint = points.at(-1);
@@ -40,8 +42,11 @@ export function BaselineCard({ weeks }: BaselineCardProps): ReactElement {
 
   const hasTrend = points.length > 1;
   const change = lastPoint.baseline - firstPoint.baseline;
-  const firstDate = formatWeekId(firstPoint.weekId);
-  const lastDate = formatWeekId(lastPoint.weekId);
+  const weekCount =
+    (Date.parse(lastPoint.weekId) - Date.parse(firstPoint.weekId)) / millisecondsInWeek;
+  const formatDate = weekCount > MAX_WEEK_COUNT_WITHOUT_YEAR ? formatWeekIdWithYear : formatWeekId;
+  const firstDate = formatDate(firstPoint.weekId);
+  const lastDate = formatDate(lastPoint.weekId);
   return (
     <Card>
       <CardHeader
@@ -52,7 +57,7 @@ export function BaselineCard({ weeks }: BaselineCardProps): ReactElement {
             <AppText variant="label" color={change > 0 ? 'successText' : 'textCaption'}>
               {t('history.baseline.change', {
                 points: formatSignedPoints(change),
-                date: firstDate,
+                count: weekCount,
               })}
             </AppText>
           )
@@ -65,7 +70,6 @@ export function BaselineCard({ weeks }: BaselineCardProps): ReactElement {
           startLabel={firstDate}
           endLabel={lastDate}
           summary={t('history.baseline.chartSummary', {
-            weekCount: points.length,
             firstBaseline: formatPoints(firstPoint.baseline),
             lastBaseline: formatPoints(lastPoint.baseline),
             firstDate,

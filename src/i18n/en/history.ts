@@ -6,11 +6,12 @@ export const history = {
   },
   baseline: {
     title: 'Your baseline',
-    change: '{{points}} since {{date}}',
+    change_one: '{{points}} in {{count}} week',
+    change_other: '{{points}} in {{count}} weeks',
     noPoints: 'Your baseline starts with your first week that has a qualifying run.',
     onePoint: 'Set in the week of {{date}}. Your trend appears after one more week.',
     chartSummary:
-      'Baseline trend over {{weekCount}} weeks, from {{firstBaseline}} on {{firstDate}} to {{lastBaseline}} on {{lastDate}}',
+      'Baseline trend from {{firstBaseline}} on {{firstDate}} to {{lastBaseline}} on {{lastDate}}',
   },
   week: {
     opponent: 'vs {{name}}',

@@ -46,14 +46,14 @@ describe('the baseline card', () => {
   it('states the change since the first point', async () => {
     await renderHistory(buildWeeks(6));
 
-    expect(screen.getByText('+2.5 since Nov 23')).toBeOnTheScreen();
+    expect(screen.getByText('+2.5 in 5 weeks')).toBeOnTheScreen();
   });
 
   it('summarizes the chart for screen readers', async () => {
     await renderHistory(buildWeeks(6));
 
     expect(screen.getByLabelText(/^Baseline trend/)).toHaveAccessibleName(
-      'Baseline trend over 6 weeks, from 137.5 on Nov 23 to 140.0 on Dec 28',
+      'Baseline trend from 137.5 on Nov 23 to 140.0 on Dec 28',
     );
   });
 });
@@ -113,12 +113,12 @@ describe('a long history', () => {
     await screen.findByText('Past weeks');
   }
 
-  it('loads the next page at the end of the list', async () => {
+  it('extends the trend with the page that loads at the end of the list', async () => {
     await renderHistory(buildWeeks(30));
 
     fireEvent(screen.getByText('Past weeks'), 'endReached');
 
-    expect(await screen.findByLabelText(/^Baseline trend over 30 weeks/)).toBeOnTheScreen();
+    expect(await screen.findByText('+14.5 in 29 weeks')).toBeOnTheScreen();
   });
 
   it('mounts only a window of rows', async () => {
@@ -130,7 +130,13 @@ describe('a long history', () => {
   it('charts only the latest 52 weeks', async () => {
     await renderFiveYears();
 
-    expect(screen.getByLabelText(/^Baseline trend over 52 weeks/)).toBeOnTheScreen();
+    expect(screen.getByText('+25.5 in 51 weeks')).toBeOnTheScreen();
+  });
+
+  it("includes the year in the trend's dates", async () => {
+    await renderFiveYears();
+
+    expect(screen.getByLabelText(/Jan 5, 2026 to 140\.0 on Dec 28, 2026$/)).toBeOnTheScreen();
   });
 });
 
