@@ -5,18 +5,23 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { YouScreen } from '../screens/account/YouScreen';
 import { HistoryScreen } from '../screens/league/HistoryScreen';
 import { HomeScreen } from '../screens/league/HomeScreen';
 import { MyRunsScreen } from '../screens/runs/MyRunsScreen';
-import { spacing, typography, usePalette } from '../theme';
+import { spacing, type ColorName } from '../theme';
 import { playSelectionHaptic } from '../utils/haptics';
 import type { TabParams } from './routeParams';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const TAB_BAR_HEIGHT = 60;
+
+function getTabColor(isFocused: boolean): ColorName {
+  return isFocused ? 'textPrimary' : 'textCaption';
+}
 
 function buildTabOptions(
   title: string,
@@ -25,19 +30,19 @@ function buildTabOptions(
   return {
     title,
     tabBarAccessibilityLabel: title,
+    tabBarLabel: ({ focused }) => (
+      <AppText variant="tag" color={getTabColor(focused)} maxFontSizeMultiplier={1.2}>
+        {title}
+      </AppText>
+    ),
     tabBarIcon: ({ focused }) => (
-      <Icon
-        name={focused ? icon : `${icon}-outline`}
-        size={24}
-        color={focused ? 'textPrimary' : 'textCaption'}
-      />
+      <Icon name={focused ? icon : `${icon}-outline`} size={24} color={getTabColor(focused)} />
     ),
   };
 }
 
 export function MainTabs(): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -45,9 +50,6 @@ export function MainTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,
-        tabBarActiveTintColor: palette.textPrimary,
-        tabBarInactiveTintColor: palette.textCaption,
-        tabBarLabelStyle: { fontSize: typography.caption.fontSize, fontWeight: '600' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },
       }}
     >

@@ -12,9 +12,9 @@ import {
 } from '../../utils/measurementFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { CardFooterLink } from '../common/CardFooterLink';
 import { CardHeader } from '../common/CardHeader';
 import { StatRow } from '../common/StatRow';
-import { CardFooterLink } from './CardFooterLink';
 
 interface BestRunCardProps {
   bestRun: NonNullable<Home['bestRun']>;

@@ -55,7 +55,7 @@ export function HomeContent({ home }: HomeContentProps): ReactElement {
       {previousWeek && !hasWeekEnded && (
         <Card variant="list">
           <SettingsRow
-            icon="hourglass-outline"
+            icon="hourglass"
             label={t('home.previousWeek.title')}
             caption={t('home.previousWeek.message', {
               syncDeadline: formatWeekdayTime(previousWeek.closesAt),
@@ -72,7 +72,7 @@ export function HomeContent({ home }: HomeContentProps): ReactElement {
       <ReminderOfferCard />
       <Card variant="list">
         <SettingsRow
-          icon="calculator-outline"
+          icon="calculator"
           label={t('scoring.title')}
           caption={t('home.scoringGuideMessage')}
           onPress={() => navigation.navigate('ScoringGuide')}

@@ -9,12 +9,12 @@ import { spacing } from '../../theme';
 import type { Recap } from '../../types/api';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { CardFooterLink } from '../common/CardFooterLink';
 import { CardHeader } from '../common/CardHeader';
 import { ErrorNotice } from '../common/ErrorNotice';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { describeTotals } from '../matchup/matchupText';
-import { CardFooterLink } from './CardFooterLink';
 import { buildRecapHighlights } from './recapHighlights';
 
 interface RecapCardProps {
@@ -63,9 +63,9 @@ export function RecapCard({ recap }: RecapCardProps): ReactElement | null {
       {buildRecapHighlights(recap).map(({ icon, text }) => (
         <View key={icon} style={styles.row}>
           <Icon name={icon} size={16} color="textCaption" />
-          <AppText variant="footnote" style={styles.rowText}>
-            {text}
-          </AppText>
+          <View style={styles.rowText}>
+            <AppText variant="footnote">{text}</AppText>
+          </View>
         </View>
       ))}
       <CardFooterLink

@@ -72,7 +72,7 @@ export function RosterRow({ slot, isWeekFinal, onReport }: RosterRowProps): Reac
         {!isNarrowLayout && <LetterDisc letter={getInitial(displayName)} colors={INITIAL_COLORS} />}
         <View style={styles.description}>
           <View style={styles.nameRow}>
-            <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
+            <AppText variant="rowTitle" numberOfLines={3}>
               {name}
             </AppText>
             {isSelf && <Badge label={t('matchup.roster.self')} tone="emphatic" />}
@@ -134,8 +134,13 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: spacing.lg,
   },
   description: { flex: 1, gap: 2 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
   score: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   details: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

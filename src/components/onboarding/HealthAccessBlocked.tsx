@@ -7,11 +7,8 @@ import type { AccessProblem } from '../../hooks/syncHooks';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { logError } from '../../utils/logError';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
 import { ErrorNotice } from '../common/ErrorNotice';
-import { IconDisc } from '../common/IconDisc';
 import { Notice } from '../common/Notice';
 import { OnboardingScreen } from './OnboardingScreen';
 
@@ -68,10 +65,12 @@ export function HealthAccessBlocked({
       }
     >
       {settingsMutation.isError && <ErrorNotice message={t('sync.reconnect.actionFailed')} />}
-      <Card>
-        <IconDisc icon="heart-dislike" tone="warning" size={44} />
-        <AppText>{t(`sync.reconnect.${problem}.message`, { store })}</AppText>
-      </Card>
+      <Notice
+        tone="warning"
+        icon="heart-dislike"
+        title={t(`sync.help.access.${problem}`)}
+        message={t(`sync.reconnect.${problem}.message`, { store })}
+      />
       <Notice tone="neutral" icon="information-circle" message={t('health.canStillBrowse')} />
     </OnboardingScreen>
   );

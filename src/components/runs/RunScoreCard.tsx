@@ -5,8 +5,8 @@ import type { Run } from '../../types/api';
 import { formatPoints } from '../../utils/measurementFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { CardFooterLink } from '../common/CardFooterLink';
 import { CardHeader } from '../common/CardHeader';
-import { CardFooterLink } from '../home/CardFooterLink';
 
 interface RunScoreCardProps {
   run: Run;

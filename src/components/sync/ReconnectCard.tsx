@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { HealthAccess } from '../../adapters/health/healthReader';
 import { useAdapters } from '../../hooks/appContexts';
 import { useAccessProblem, useRunSync } from '../../hooks/syncHooks';
+import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -22,6 +23,7 @@ export function ReconnectCard({ hasHelpLink = true }: ReconnectCardProps): React
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { healthReader } = useAdapters();
+  const store = useHealthStoreName();
   const { syncNow } = useRunSync();
   const problem = useAccessProblem();
   const reconnection = useMutation({
@@ -33,7 +35,6 @@ export function ReconnectCard({ hasHelpLink = true }: ReconnectCardProps): React
     return null;
   }
 
-  const store = t(`common.healthStore.${healthReader.storeKind}`);
   return (
     <Card>
       <View style={styles.header}>

@@ -2,6 +2,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../hooks/appContexts';
+import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -14,14 +15,13 @@ import { Touchable } from '../common/Touchable';
 export function SharingGuideList(): ReactElement {
   const { t } = useTranslation();
   const { storeKind } = useAdapters().healthReader;
+  const store = useHealthStoreName();
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const guides = t(`sync.help.guides.${storeKind}`, { returnObjects: true });
   return (
     <>
       <GroupLabel title={t('sync.help.guides.title')} />
-      <AppText color="textSecondary">
-        {t('sync.help.guides.intro', { store: t(`common.healthStore.${storeKind}`) })}
-      </AppText>
+      <AppText color="textSecondary">{t('sync.help.guides.intro', { store })}</AppText>
       <Card variant="list">
         {guides.map(({ appName, steps }, index) => {
           const isExpanded = index === expandedIndex;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAdapters } from '../../hooks/appContexts';
 import { useAccessProblem, useManualSync, useRunSync } from '../../hooks/syncHooks';
+import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { HealthReadError } from '../../services/sync/healthStoreRead';
 import { spacing, type ColorName } from '../../theme';
@@ -33,12 +33,11 @@ function StatusRow({ label, value, valueColor }: StatusRowProps): ReactElement {
 
 export function SyncStatusCard(): ReactElement {
   const { t } = useTranslation();
-  const { healthReader } = useAdapters();
+  const store = useHealthStoreName();
   const { healthAccess, syncError, unreadableWorkoutCount, unsentRunCount } = useRunSync();
   const accessProblem = useAccessProblem();
   const lastSynced = useLastSyncedLabels();
   const { startSync, isPending } = useManualSync();
-  const store = t(`common.healthStore.${healthReader.storeKind}`);
 
   function getFailureMessage(): string | null {
     if (syncError instanceof HealthReadError) {

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Relay Five',
   wordmark: { first: 'Relay', second: 'Five' },
   back: 'Back',
   cancel: 'Cancel',

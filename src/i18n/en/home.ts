@@ -46,7 +46,7 @@ export const home = {
       closeGap: 'Every point you add to your best run goes to the team.',
       protectLead: 'Your score counts. A better run would widen the lead.',
       waitingForTeam: 'It counts toward your baseline, even without a team.',
-      noLeadTarget: "You've done your part, so there's no need to overdo it.",
+      noLeadTarget: "Your run is in, and there's no need to overdo it.",
     },
     opponentHasFewerRuns: 'The other team has {{count}} of 4 scoring runs in so far.',
   },
@@ -111,7 +111,7 @@ export const home = {
     handicapChanged: 'Your handicap goes from {{handicap}} to {{nextHandicap}}.',
     handicapUnchanged: 'Your handicap stays at {{handicap}}.',
     monthRecord:
-      'The month for {{teamName}}: {{winCount}} won, {{lossCount}} lost, {{tieCount}} tied.',
+      'The month for {{teamName}}: {{winCount}}\u00a0won, {{lossCount}}\u00a0lost, {{tieCount}}\u00a0tied.',
   },
   scoringGuideMessage: 'Points, baselines and handicaps',
 } as const;

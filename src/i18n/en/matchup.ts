@@ -12,7 +12,7 @@ export const matchup = {
     lost: 'Lost by {{points}}',
     tied: 'Tied',
   },
-  projection: 'If everyone runs their usual: {{teamTotal}} to {{opponentTotal}}',
+  projection: 'If everyone runs their usual: {{teamTotal}}\u00a0to\u00a0{{opponentTotal}}',
   closing: {
     title: 'This week is closing',
     message: 'Runs must sync by {{syncDeadline}} to count.',

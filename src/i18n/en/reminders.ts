@@ -5,7 +5,7 @@ export const reminders = {
     title: 'Never miss a week',
     message:
       "Get a nudge on Saturday if you haven't run, on Sunday to sync, and when the result is final.",
-    trialMessage: "We'll also tell you three days before your free period ends.",
+    trialMessage: "We'll also tell you three days before your free trial ends.",
     accept: 'Turn on reminders',
     decline: 'No thanks',
   },
@@ -26,8 +26,8 @@ export const reminders = {
       body: 'Open Relay Five to see how your team did.',
     },
     trialEnd: {
-      title: 'Your free period ends in 3 days',
-      body: "Monthly billing starts then, unless you've cancelled. Manage your membership on the You tab.",
+      title: 'Your free trial ends in 3 days',
+      body: "Monthly billing starts then, unless you've canceled. Manage your membership on the You tab.",
     },
   },
 } as const;

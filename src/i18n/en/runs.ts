@@ -37,7 +37,7 @@ export const runs = {
   score: {
     title: 'Raw score',
     excludedTitle: 'What it would have scored',
-    arithmetic: 'Distance {{distance}} + pace {{pace}} = {{rawScore}}',
+    arithmetic: 'Distance {{distance}} + pace {{pace}} =\u00a0{{rawScore}}',
   },
   visibility: {
     hide: 'Hide from league',

@@ -16,8 +16,8 @@ export const scoring = {
       km: 'You get about 6.2 points a kilometer, plus pace points: 37,282 divided by your seconds per kilometer.',
     },
     example: {
-      mi: '3.1 mi at 9:00/mi scores 31.0 + 111.1 = 142.1',
-      km: '5 km at 5:50/km scores 31.1 + 106.5 = 137.6',
+      mi: '3.1 mi at 9:00/mi scores\n31.0 + 111.1 = 142.1',
+      km: '5 km at 5:50/km scores\n31.1 + 106.5 = 137.6',
     },
   },
   bestRun: {
@@ -28,7 +28,7 @@ export const scoring = {
   handicap: {
     title: 'A handicap evens it out',
     message:
-      'Your baseline is the average best score of your last six weeks with a run. After three such weeks we add a handicap, so beating your own usual matters more than being fast. It is never below 0.',
+      'Your baseline is the average best score of your last six weeks with a run. After three such weeks we add a handicap, so beating your own baseline matters more than being fast. It is never below 0.',
     example: 'Handicap = 80% of (200 − baseline)',
   },
   teamTotal: {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { createThemedStyles, spacing } from '../../theme';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 interface CardFooterLinkProps {
   label: string;
