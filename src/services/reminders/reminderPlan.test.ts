@@ -60,6 +60,14 @@ describe('trigger times', () => {
     expect([Math.min(...localHours), Math.max(...localHours)]).toEqual([8, 20]);
   });
 
+  it("use the phone's zone when the phone lacks the profile's zone", () => {
+    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+
+    const triggerTimes = planTriggerTimes({ user: { timeZone: 'America/Unknown' } });
+
+    expect(triggerTimes).toEqual(planTriggerTimes({ user: { timeZone } }));
+  });
+
   it('exclude instants that have passed', () => {
     const triggerTimes = planTriggerTimes({ home: { bestRun: null }, now: '2027-01-09T13:00:00Z' });
 

@@ -10,6 +10,7 @@ import type { Reminder } from '../../adapters/reminders/reminderScheduler';
 import { i18n } from '../../i18n';
 import type { Home, User } from '../../types/api';
 import { isMember } from '../../utils/membership';
+import { resolveTimeZone } from '../../utils/timeZones';
 
 interface LocalReminder {
   kind: 'run' | 'sync' | 'result' | 'trialEnd';
@@ -107,15 +108,18 @@ function buildReminder({ kind, key, localTime }: LocalReminder, timeZone: string
 }
 
 /** Plans several weeks ahead, because nothing reschedules while the app stays closed. */
-export function planReminders(user: User, home: Home, now: Date): Reminder[] {
-  if (!isMember(user)) {
+export function planReminders(storedUser: User, home: Home, now: Date): Reminder[] {
+  if (!isMember(storedUser)) {
     return [];
   }
+  const timeZone =
+    resolveTimeZone(storedUser.timeZone) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const user = { ...storedUser, timeZone };
   const localMonday = startOfISOWeek(toZonedTime(now, user.timeZone));
   const weekReminders = WEEK_OFFSETS.flatMap((weekOffset) =>
     planWeekReminders(addWeeks(localMonday, weekOffset), user, home),
   );
   return [...weekReminders, ...planTrialReminders(user)]
-    .map((localReminder) => buildReminder(localReminder, user.timeZone))
+    .map((localReminder) => buildReminder(localReminder, timeZone))
     .filter(({ triggerAt }) => triggerAt > now);
 }
