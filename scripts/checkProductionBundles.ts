@@ -1,4 +1,5 @@
 // Exports the production app for both platforms and checks each bundle's sources and size.
+// A source map omits JSON and asset files; ESLint's no-restricted-imports rejects those imports.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
@@ -29,7 +30,12 @@ function checkBundle(platform: string, bundlePath: string): void {
   console.log(`${platform}: ${size} bytes, ${sources.length} modules, no dev or test code`);
 }
 
-execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+const exportArguments = ['--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+if (process.platform === 'linux' && process.arch !== 'x64') {
+  console.warn(`Hermes has no compiler for linux-${process.arch}, so the sizes are of JavaScript`);
+  exportArguments.push('--no-bytecode');
+}
+execFileSync('npx', ['expo', 'export', ...exportArguments], {
   env: { API_BASE_URL: 'https://relay-five.example', ...process.env },
   stdio: 'inherit',
 });
