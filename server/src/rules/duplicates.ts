@@ -2,6 +2,12 @@ import { getMeasurement, isWithinDistanceAndPaceLimits, type RunRecord } from '.
 
 const MIN_OVERLAP_PERCENT = 80;
 
+interface CopyGroup {
+  runs: RunRecord[];
+  /** The latest end of `runs`. */
+  endMs: number;
+}
+
 function calculateElapsedMs(run: RunRecord): number {
   return run.endAt.getTime() - run.startAt.getTime();
 }
@@ -18,36 +24,30 @@ function compareStart(left: RunRecord, right: RunRecord): number {
   return left.startAt.getTime() - right.startAt.getTime();
 }
 
-/** Splits the runs wherever none is in progress, so that only nearby runs are compared. */
-function splitAtGaps<Run extends RunRecord>(runs: readonly Run[]): Run[][] {
-  const segments: Run[][] = [];
-  let segmentEndMs = -Infinity;
-  for (const run of runs.toSorted(compareStart)) {
-    if (run.startAt.getTime() > segmentEndMs) {
-      segments.push([]);
-    }
-    segments.at(-1)!.push(run);
-    segmentEndMs = Math.max(segmentEndMs, run.endAt.getTime());
-  }
-  return segments;
-}
-
-function findConnectedCopies<Run extends RunRecord>(runs: readonly Run[]): Run[][] {
-  let groups: Run[][] = [];
-  for (const run of runs) {
-    const matchingGroups = groups.filter((group) => group.some((other) => areCopies(run, other)));
-    const otherGroups = groups.filter((group) => !matchingGroups.includes(group));
-    groups = [...otherGroups, [run].concat(...matchingGroups)];
-  }
-  return groups;
-}
-
 /**
  * Partitions one runner's runs into groups of copies; a run without a copy is a group of one.
  * A copy of a copy is in the same group, so the groups do not depend on the order of `runs`.
  */
-export function groupCopies<Run extends RunRecord>(runs: readonly Run[]): Run[][] {
-  return splitAtGaps(runs).flatMap(findConnectedCopies);
+export function groupCopies(runs: readonly RunRecord[]): RunRecord[][] {
+  const endedGroups: CopyGroup[] = [];
+  let ongoingGroups: CopyGroup[] = [];
+  for (const run of runs.toSorted(compareStart)) {
+    const mergedGroup = { runs: [run], endMs: run.endAt.getTime() };
+    const nextOngoingGroups = [mergedGroup];
+    for (const group of ongoingGroups) {
+      if (group.endMs < run.startAt.getTime()) {
+        // The runs are in start order, so no later run can overlap this group.
+        endedGroups.push(group);
+      } else if (group.runs.some((other) => areCopies(run, other))) {
+        mergedGroup.runs = mergedGroup.runs.concat(group.runs);
+        mergedGroup.endMs = Math.max(mergedGroup.endMs, group.endMs);
+      } else {
+        nextOngoingGroups.push(group);
+      }
+    }
+    ongoingGroups = nextOngoingGroups;
+  }
+  return [...endedGroups, ...ongoingGroups].map((group) => group.runs);
 }
 
 function isWithinLimits(run: RunRecord): boolean {

@@ -52,6 +52,12 @@ describe('groupCopies', () => {
 
     expect(groups).toEqual([['a', 'c'], ['b']]);
   });
+
+  it('merges two groups when a later run is a copy of a run in each', () => {
+    const groups = groupIntervals({ a: [0, 850], b: [0, 1150], c: [10, 1000] });
+
+    expect(groups).toEqual([['a', 'b', 'c']]);
+  });
 });
 
 describe('findPreferredCopy', () => {
