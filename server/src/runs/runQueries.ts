@@ -2,6 +2,7 @@ import type { Queryable } from '../db/pool.js';
 import type { ScoredRun } from '../rules/runStatus.js';
 import type { WeekId } from '../rules/weeks.js';
 import type { RunCursor } from './runCursor.js';
+import { MAX_SNAPSHOT_RUN_COUNT } from './runLimits.js';
 
 export interface RunRow extends ScoredRun {
   isBest: boolean;
@@ -55,7 +56,10 @@ export async function listRunsAfterCursor(
   return rows;
 }
 
-/** The user's runs that are in one of `weekIds` or have one of `runIds`. */
+/**
+ * The user's runs that are in one of `weekIds` or have one of `runIds`. A result with more than
+ * MAX_SNAPSHOT_RUN_COUNT runs is truncated.
+ */
 export async function listRunsByWeekOrId(
   db: Queryable,
   userId: string,
@@ -67,7 +71,8 @@ export async function listRunsByWeekOrId(
     text: `SELECT ${RUN_COLUMNS} FROM runs WHERE user_id = $1 AND week_id = ANY ($2)
            UNION ALL
            SELECT ${RUN_COLUMNS} FROM runs
-           WHERE user_id = $1 AND id = ANY ($3) AND week_id <> ALL ($2)`,
+           WHERE user_id = $1 AND id = ANY ($3) AND week_id <> ALL ($2)
+           LIMIT ${MAX_SNAPSHOT_RUN_COUNT + 1}`,
     values: [userId, weekIds, runIds],
   });
   return rows;

@@ -49,6 +49,7 @@ const rejectedRunSchema = z
       'endBeforeStart',
       'endInFuture',
       'startTooEarly',
+      'tooManyRuns',
     ]),
   })
   .meta({ id: 'RejectedRun' });

@@ -12,6 +12,7 @@ import {
 } from '../rules/runChanges.js';
 import type { ScoredRun } from '../rules/runStatus.js';
 import { addWeeks, type WeekId } from '../rules/weeks.js';
+import { applyWeekRunLimit, MAX_SNAPSHOT_RUN_COUNT } from './runLimits.js';
 import { lockUserRuns } from './runLocks.js';
 import { deleteRuns, listRunsByWeekOrId, upsertRuns } from './runQueries.js';
 import { getRun } from './runReadService.js';
@@ -29,8 +30,9 @@ function includeAdjacentWeeks(weekIds: readonly WeekId[]): WeekId[] {
 }
 
 /**
- * Loads the batch's own runs, its weeks and the first open week. Their adjacent weeks cover the
- * only other open week that can have runs, and copies that straddle a week boundary.
+ * Loads the stored runs that `batch` names, and every run of its weeks and of the first open week.
+ * Adjacent weeks are included: the following week can be open too, and copies of one run can
+ * straddle a week boundary.
  */
 async function loadSnapshot(
   client: PoolClient,
@@ -44,6 +46,12 @@ async function loadSnapshot(
     includeAdjacentWeeks([firstOpenWeekId, ...batch.runs.map((run) => run.weekId)]),
     [...batch.runs.map((run) => run.id), ...batch.deletedRunIds],
   );
+  if (storedRuns.length > MAX_SNAPSHOT_RUN_COUNT) {
+    throw new ApiError(
+      'invalidRequest',
+      `body.runs: the affected weeks hold more than ${MAX_SNAPSHOT_RUN_COUNT} runs; send a smaller batch`,
+    );
+  }
   return { runsById: new Map(storedRuns.map((run) => [run.id, run])), firstOpenWeekId };
 }
 
@@ -66,12 +74,13 @@ export function syncRuns(
   request: SyncRequest,
 ): Promise<SyncResponse> {
   const { runs, rejectedRuns } = parseSyncedRuns(request.runs, timeZone, clock.getNow());
-  const batch = { runs, deletedRunIds: request.deletedRunIds ?? [] };
+  const { deletedRunIds = [] } = request;
   return runInTransaction(pool, async (client) => {
     const { now, firstOpenWeekId } = await lockUserRuns(client, clock, userId);
-    const snapshot = await loadSnapshot(client, userId, firstOpenWeekId, batch);
+    const snapshot = await loadSnapshot(client, userId, firstOpenWeekId, { runs, deletedRunIds });
 
-    const remainingRuns = applySyncBatch(snapshot, batch);
+    const { acceptedRuns, excessRuns } = applyWeekRunLimit(snapshot, runs);
+    const remainingRuns = applySyncBatch(snapshot, { runs: acceptedRuns, deletedRunIds });
 
     await saveChangedRuns(client, userId, snapshot, remainingRuns, now);
     const remainingRunIds = new Set(remainingRuns.map((run) => run.id));
@@ -79,7 +88,7 @@ export function syncRuns(
     if (removedRunIds.length > 0) {
       await deleteRuns(client, userId, removedRunIds);
     }
-    return { rejectedRuns };
+    return { rejectedRuns: [...rejectedRuns, ...excessRuns] };
   });
 }
 

@@ -66,6 +66,8 @@ export const sync = {
       endInFuture:
         "It ends in the future. Check the date and time on your phone and watch. We'll keep trying.",
       startTooEarly: 'Its date is too far in the past. Check the date on your phone and watch.',
+      tooManyRuns:
+        "Its week already has too many runs. Delete the extra copies in your health app. We'll keep trying.",
       invalidRequest: "We couldn't accept its details. Check for an app update. We'll keep trying.",
       unknown: "We couldn't accept its details.",
     } satisfies Record<RejectionCode | 'unknown', string>,

@@ -95,6 +95,7 @@ it('does not resend an unchanged run that was rejected with invalidDuration', as
 it.each([
   ['invalidDuration', 'is corrected', { durationSec: 1700 }],
   ['endInFuture', 'is unchanged', {}],
+  ['tooManyRuns', 'is unchanged', {}],
 ])('stores a run rejected with %s when it %s', async (code, _condition, correction) => {
   const { api, device, runSync } = await launchSessionWithWorkouts([buildSyncedRun()]);
   rejectUploadsOf(api, 'a', code);

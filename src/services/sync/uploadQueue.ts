@@ -4,8 +4,12 @@ import type { Rejection, RejectionCode, SyncState } from './syncState';
 /** The server's limit. */
 export const MAX_BATCH_SIZE = 200;
 
-/** The server can accept the unchanged run later: after its `endAt`, or after a software update. */
-const RETRIED_REJECTION_CODES: readonly RejectionCode[] = ['endInFuture', 'invalidRequest'];
+/** The server can accept the unchanged run later: after its `endAt`, a deletion or an update. */
+const RETRIED_REJECTION_CODES: readonly RejectionCode[] = [
+  'endInFuture',
+  'tooManyRuns',
+  'invalidRequest',
+];
 
 export type Batch = Required<SyncRequest>;
 
