@@ -1,7 +1,7 @@
 import { calculateSum, divideHalfUp, TENTHS_PER_POINT } from './arithmetic.js';
 
 export const BASELINE_WINDOW_WEEK_COUNT = 6;
-export const BASELINE_WEEK_COUNT = 3;
+const BASELINE_WEEK_COUNT = 3;
 const HANDICAP_BASE_TENTHS = 2000;
 const HANDICAP_PERCENT = 80;
 

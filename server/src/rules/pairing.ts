@@ -33,6 +33,14 @@ function splitIntoGroups(sortedTeams: readonly PairingTeam[]): PairingTeam[][] {
   });
 }
 
+function findMinCostOption<Option extends { cost: number }>(options: readonly Option[]): Option {
+  return options.reduce((best, option) => (option.cost < best.cost ? option : best));
+}
+
+function addMatchup(pairing: Pairing, matchup: Matchup): Pairing {
+  return { matchups: [matchup, ...pairing.matchups], cost: pairing.cost + matchup.cost };
+}
+
 /** The matchup that each team of `group` would play if it were the unpaired one. */
 function listOneSidedMatchups(
   group: readonly PairingTeam[],
@@ -40,66 +48,55 @@ function listOneSidedMatchups(
 ): Matchup[] {
   const teamsById = new Map(allTeams.map((team) => [team.id, team]));
   return group.map((team) => {
-    const { opponent, cost } = allTeams
-      .filter((opponent) => opponent !== team)
-      .map((opponent) => ({ opponent, cost: calculateOneSidedCost(team, opponent) }))
-      .reduce((cheapest, option) => (option.cost < cheapest.cost ? option : cheapest));
-    return {
-      team,
-      opponent,
-      isOneSided: true,
-      cost: cost + calculateRotationCost(team, teamsById),
-    };
+    const { opponent, cost } = findMinCostOption(
+      allTeams
+        .filter((opponent) => opponent !== team)
+        .map((opponent) => ({ opponent, cost: calculateOneSidedCost(team, opponent) })),
+    );
+    const rotationCost = calculateRotationCost(team, teamsById);
+    return { team, opponent, isOneSided: true, cost: cost + rotationCost };
   });
 }
 
 /** An exhaustive search, memoized on the set of remaining teams: bit i stands for `group[i]`. */
-function findCheapestPairing(
+function findMinCostPairing(
   group: readonly PairingTeam[],
   allTeams: readonly PairingTeam[],
 ): Pairing {
   const pairingsByMask = new Map<number, Pairing>([[0, { matchups: [], cost: 0 }]]);
 
-  /** An odd set first chooses its unpaired team. An even set chooses its first team's opponent. */
-  function listChoices(remainingMask: number): { matchup: Matchup; usedMask: number }[] {
-    const indexes = [...group.keys()].filter((index) => remainingMask & (1 << index));
-    if (indexes.length % 2 === 1) {
-      return listOneSidedMatchups(group, allTeams).map((matchup, index) => ({
-        matchup,
-        usedMask: 1 << index,
-      }));
-    }
-    const teamIndex = indexes[0]!;
-    const team = group[teamIndex]!;
-    return indexes.slice(1).map((opponentIndex) => {
-      const opponent = group[opponentIndex]!;
-      return {
-        matchup: { team, opponent, isOneSided: false, cost: calculatePairCost(team, opponent) },
-        usedMask: (1 << teamIndex) | (1 << opponentIndex),
-      };
-    });
-  }
-
-  function pairRemainingTeams(remainingMask: number): Pairing {
-    const memoizedPairing = pairingsByMask.get(remainingMask);
+  /** `mask` must hold an even number of teams. Tries each opponent for the first of them. */
+  function pairRemainingTeams(mask: number): Pairing {
+    const memoizedPairing = pairingsByMask.get(mask);
     if (memoizedPairing) {
       return memoizedPairing;
     }
-    let cheapest: Pairing = { matchups: [], cost: Infinity };
-    for (const { matchup, usedMask } of listChoices(remainingMask)) {
-      if (matchup.cost >= cheapest.cost) {
-        continue;
-      }
-      const rest = pairRemainingTeams(remainingMask & ~usedMask);
-      if (matchup.cost + rest.cost < cheapest.cost) {
-        cheapest = { matchups: [matchup, ...rest.matchups], cost: matchup.cost + rest.cost };
+    const indexes = [...group.keys()].filter((index) => mask & (1 << index));
+    const teamIndex = indexes[0]!;
+    const team = group[teamIndex]!;
+    let bestPairing: Pairing = { matchups: [], cost: Infinity };
+    for (const opponentIndex of indexes.slice(1)) {
+      const opponent = group[opponentIndex]!;
+      const cost = calculatePairCost(team, opponent);
+      if (cost < bestPairing.cost) {
+        const otherPairs = pairRemainingTeams(mask & ~(1 << teamIndex) & ~(1 << opponentIndex));
+        const pairing = addMatchup(otherPairs, { team, opponent, isOneSided: false, cost });
+        bestPairing = findMinCostOption([bestPairing, pairing]);
       }
     }
-    pairingsByMask.set(remainingMask, cheapest);
-    return cheapest;
+    pairingsByMask.set(mask, bestPairing);
+    return bestPairing;
   }
 
-  return pairRemainingTeams((1 << group.length) - 1);
+  const groupMask = (1 << group.length) - 1;
+  if (group.length % 2 === 0) {
+    return pairRemainingTeams(groupMask);
+  }
+  return findMinCostOption(
+    listOneSidedMatchups(group, allTeams).map((matchup, teamIndex) =>
+      addMatchup(pairRemainingTeams(groupMask & ~(1 << teamIndex)), matchup),
+    ),
+  );
 }
 
 /**
@@ -115,7 +112,7 @@ export function pairTeams(teams: readonly PairingTeam[]): Map<string, string> {
     (left, right) => right.expectedTotalTenths - left.expectedTotalTenths,
   );
   for (const group of splitIntoGroups(sortedTeams)) {
-    for (const { team, opponent, isOneSided } of findCheapestPairing(group, sortedTeams).matchups) {
+    for (const { team, opponent, isOneSided } of findMinCostPairing(group, sortedTeams).matchups) {
       opponentIdsByTeamId.set(team.id, opponent.id);
       if (!isOneSided) {
         opponentIdsByTeamId.set(opponent.id, team.id);

@@ -3,8 +3,9 @@ const REMATCH_WINDOW_WEEK_COUNT = 3;
 /** A month has at most five weeks, so a team has at most four earlier ones. */
 const MAX_EARLIER_WEEK_COUNT = 4;
 
-// The pairing goals, most important first. Each weight exceeds any sum that the lower ones reach
-// in a pairing group. The last goal, closeness, costs 1 per tenth of a point.
+// The costs of the pairing goals, most important first. Each exceeds the largest possible sum of
+// the later ones in a group, so a later goal only breaks ties. The last goal, a small difference in
+// expected total, costs 1 per tenth of a point.
 const REMATCH_COST = 1e14;
 const REPEATED_OPPONENT_COST = 1e12;
 const UNPAIRED_RECENCY_COST = 1e10;

@@ -24,7 +24,10 @@ function findFrozenRun(snapshot: RunSnapshot, runId: string): ScoredRun | undefi
   return storedRun && !isInOpenWeek(snapshot, storedRun) ? storedRun : undefined;
 }
 
-/** Stored copies in an open week take precedence, because a frozen copy cannot be unhidden. */
+/**
+ * Copies are hidden when a stored one is. Frozen copies are ignored if there is a stored copy in an
+ * open week: they cannot be unhidden, so they would undo the unhiding of that copy.
+ */
 function areCopiesHidden(snapshot: RunSnapshot, copies: readonly RunRecord[]): boolean {
   const storedCopies = copies.flatMap((copy) => snapshot.runsById.get(copy.id) ?? []);
   const openCopies = storedCopies.filter((copy) => isInOpenWeek(snapshot, copy));
@@ -50,9 +53,11 @@ function scoreCopies(
         scoreRun(copy, { isHidden, isDuplicate: copy !== preferredCopy, isLate: true }),
     );
 
-  const isDecided = closedWeekRuns.some(({ status }) => ['counted', 'flagged'].includes(status));
+  const isScoredInClosedWeek = closedWeekRuns.some(({ status }) =>
+    ['counted', 'flagged'].includes(status),
+  );
   const openCopies = copies.filter((copy) => isInOpenWeek(snapshot, copy));
-  const preferredOpenCopy = isDecided ? undefined : findPreferredCopy(openCopies);
+  const preferredOpenCopy = isScoredInClosedWeek ? undefined : findPreferredCopy(openCopies);
   const openWeekRuns = openCopies.map((copy) =>
     scoreRun(copy, { isHidden, isDuplicate: copy !== preferredOpenCopy, isLate: false }),
   );

@@ -17,8 +17,8 @@ import {
   WEEK_4,
 } from './schedulerFixtures.js';
 
-/** Plays four weeks, and returns the results of the two that are open before any downtime. */
-async function playMonth({ hasDowntime }) {
+/** Simulates four weeks, and returns the results of the two that are open before any downtime. */
+async function simulateMonth({ hasDowntime }) {
   const members = await startLeague(15);
   await runStepsAtOpen(WEEK_2);
   for (const member of members) {
@@ -38,10 +38,10 @@ async function playMonth({ hasDowntime }) {
 
 describe('runDueSteps after three weeks of downtime', () => {
   it('reaches the same results for the weeks that were already open', async () => {
-    const expectedResults = await playMonth({ hasDowntime: false });
+    const expectedResults = await simulateMonth({ hasDowntime: false });
     await truncateTables();
 
-    const results = await playMonth({ hasDowntime: true });
+    const results = await simulateMonth({ hasDowntime: true });
 
     expect(results.filter((side) => side.result !== null)).toHaveLength(6);
     expect(results).toEqual(expectedResults);

@@ -58,7 +58,7 @@ const weekPlans = fc.sample(
   { seed: 20270104, numRuns: SEASON_WEEK_IDS.length, unbiased: true },
 );
 
-async function playWeek(league, weekId, { events, rawScores }) {
+async function simulateWeek(league, weekId, { events, rawScores }) {
   for (const [memberIndex, member] of league.members.entries()) {
     const rawScore = rawScores[memberIndex % rawScores.length];
     if (rawScore !== null) {
@@ -83,7 +83,7 @@ describe('a seeded 26-week season', () => {
     const resultsAtClose = [];
 
     for (const [weekIndex, weekId] of SEASON_WEEK_IDS.entries()) {
-      await playWeek(league, weekId, weekPlans[weekIndex]);
+      await simulateWeek(league, weekId, weekPlans[weekIndex]);
       resultsAtClose.push(await listMatchups(weekId));
 
       const finalWeekIds = SEASON_WEEK_IDS.slice(0, weekIndex + 1);
