@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../common/Card';
-import { FeatureRow } from '../onboarding/FeatureRow';
+import { FeatureRow } from '../common/FeatureRow';
 import { LegalLinks } from './LegalLinks';
 
 const TOPICS = [

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { SettingsRow } from '../common/SettingsRow';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsRow } from './SettingsRow';
 
 const WEB_PAGES = [
   { pageName: 'support', icon: 'help-buoy' },

@@ -7,9 +7,9 @@ import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ErrorNotice } from '../common/ErrorNotice';
+import { SettingsRow, SettingsSwitchRow } from '../common/SettingsRow';
 import { ReminderPermissionNotice } from '../reminders/ReminderPermissionNotice';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsRow, SettingsSwitchRow } from './SettingsRow';
 
 function getHealthStatus(
   problem: AccessProblem | null,

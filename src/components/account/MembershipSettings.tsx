@@ -4,8 +4,8 @@ import { useUser } from '../../hooks/accountHooks';
 import { useManageMembership } from '../../hooks/membershipHooks';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { ErrorNotice } from '../common/ErrorNotice';
+import { SettingsRow } from '../common/SettingsRow';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsRow } from './SettingsRow';
 
 export function MembershipSettings(): ReactElement {
   const { t } = useTranslation();

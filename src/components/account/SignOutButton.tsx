@@ -5,7 +5,7 @@ import { useRunSync } from '../../hooks/syncHooks';
 import { logError } from '../../utils/logError';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { SettingsRow } from './SettingsRow';
+import { SettingsRow } from '../common/SettingsRow';
 
 interface SignOutButtonProps {
   variant?: 'text' | 'settingsRow';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
+import { FeatureRow } from '../common/FeatureRow';
 import { Wordmark } from '../common/Wordmark';
-import { FeatureRow } from './FeatureRow';
 import { TrackIllustration } from './TrackIllustration';
 
 const FEATURES = [

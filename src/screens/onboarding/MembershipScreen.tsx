@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common/Card';
+import { FeatureRow } from '../../components/common/FeatureRow';
 import { Notice } from '../../components/common/Notice';
 import { AccountActions } from '../../components/membership/AccountActions';
 import { OfferCard } from '../../components/membership/OfferCard';
 import { OfferPlaceholder } from '../../components/membership/OfferPlaceholder';
 import { PurchaseActions } from '../../components/membership/PurchaseActions';
-import { FeatureRow } from '../../components/onboarding/FeatureRow';
 import { OnboardingScreen } from '../../components/onboarding/OnboardingScreen';
 import { useUser } from '../../hooks/accountHooks';
 import { useOfferQuery } from '../../hooks/membershipHooks';

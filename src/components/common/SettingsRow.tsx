@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { spacing, usePalette } from '../../theme';
 import { joinLabelParts } from '../../utils/joinLabelParts';
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
-import { IconDisc } from '../common/IconDisc';
-import { Touchable } from '../common/Touchable';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Touchable } from './Touchable';
 
 interface RowContentProps {
   icon: IconName;

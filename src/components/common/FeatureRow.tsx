@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { AppText } from '../common/AppText';
-import type { IconName } from '../common/Icon';
-import { IconDisc } from '../common/IconDisc';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
 
 interface FeatureRowProps {
   icon: IconName;
