@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { buildErrorResponse } from '../dev/inMemoryApi/inMemoryApi';
 import { buildNewUser } from '../dev/inMemoryApi/seedData';
-import { renderApp } from '../test/renderApp';
-import { pressButton, restartApp } from '../test/screenActions';
+import { renderApp, restartApp } from '../test/renderApp';
+import { advanceTime, pressButton } from '../test/screenActions';
 import { createTestEnvironment } from '../test/testEnvironment';
 import { useAppearanceStore } from './stores/appearanceStore';
 
@@ -69,7 +69,7 @@ it('replaces the splash screen with a spinner while the first user request is pe
 it('refetches a recently cached user at launch', async () => {
   const environment = renderApp(createTestEnvironment({ apiState: { user: buildNewUser() } }));
   await screen.findByText('Step 1 of 3');
-  await act(() => jest.advanceTimersByTimeAsync(CACHE_SAVE_DELAY_MS));
+  await advanceTime(CACHE_SAVE_DELAY_MS);
   environment.api.state.user.displayName = 'Robin';
 
   restartApp(environment);

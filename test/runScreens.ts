@@ -1,8 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { buildRun } from '../dev/inMemoryApi/seedData';
-import { advanceTime, pressByLabel } from './leagueScreens';
-import { renderApp } from './renderApp';
-import { restartApp } from './screenActions';
+import { renderApp, restartApp } from './renderApp';
+import { advanceTime, openTab } from './screenActions';
 import { createTestEnvironment } from './testEnvironment';
 
 /** Matches the screen-reader label of every row of My Runs. */
@@ -26,7 +25,7 @@ export function buildRunWithoutDistance() {
 
 export async function renderMyRuns(apiState = {}) {
   const app = renderApp(createTestEnvironment({ apiState }));
-  await pressByLabel('My Runs');
+  await openTab('My Runs');
   return app;
 }
 
@@ -38,5 +37,5 @@ export async function restartOfflineOnMyRuns(app) {
   await advanceTime(CACHE_AGE_MS);
   await goOffline(app);
   restartApp(app);
-  await pressByLabel('My Runs');
+  await openTab('My Runs');
 }

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { renderApp } from './renderApp';
 
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
@@ -12,13 +11,12 @@ export async function typeText(label, text) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
-export async function openYouTab() {
-  fireEvent.press(await screen.findByLabelText('You'));
+export async function openTab(name) {
+  fireEvent.press(await screen.findByLabelText(name));
 }
 
-export function restartApp(environment) {
-  screen.unmount();
-  return renderApp(environment);
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Calls the listeners of the preset's AppState mock that are still subscribed. */

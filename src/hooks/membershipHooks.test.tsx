@@ -7,7 +7,7 @@ import {
   pressEnabledButton,
 } from '../../test/membershipScreen';
 import { renderApp } from '../../test/renderApp';
-import { emitAppState } from '../../test/screenActions';
+import { advanceTime, emitAppState } from '../../test/screenActions';
 
 function buildPurchase(purchaseToken = 'trial:1', overrides = {}) {
   return {
@@ -97,7 +97,7 @@ describe('usePurchaseMutation', () => {
     await findMemberTab();
 
     sendStaleResponse();
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(100);
 
     expect(screen.queryByText('Join the league')).toBeNull();
   });

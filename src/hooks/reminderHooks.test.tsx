@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildHome } from '../../dev/inMemoryApi/seedData';
-import { renderApp } from '../../test/renderApp';
-import { emitAppState, openYouTab, pressButton, restartApp } from '../../test/screenActions';
+import { renderApp, restartApp } from '../../test/renderApp';
+import { emitAppState, openTab, pressButton } from '../../test/screenActions';
 import { createTestEnvironment } from '../../test/testEnvironment';
 
 const OFFER_TITLE = 'Never miss a week';
@@ -16,7 +16,7 @@ async function toggleReminders() {
 
 async function renderWithReminders(apiState = {}) {
   const environment = renderApp(createTestEnvironment({ apiState }));
-  await openYouTab();
+  await openTab('You');
   await toggleReminders();
   await waitFor(() => expect(listReminderIds(environment.device)).toContain('sync:2027-01-04'));
   return environment;
@@ -69,7 +69,7 @@ describe('the offer on Home', () => {
 describe('scheduled reminders', () => {
   it('start when the runner returns from the settings with permission', async () => {
     const { device } = renderWithRefusedPermission();
-    await openYouTab();
+    await openTab('You');
     await toggleReminders();
     await pressButton('Allow notifications');
     await waitFor(() => expect(device.getState().hasNotificationPermission).toBe(true));

@@ -1,9 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildHome, buildUser } from '../../dev/inMemoryApi/seedData';
-import { renderApp } from '../../test/renderApp';
-import { emitAppState, pressButton, restartApp } from '../../test/screenActions';
-import { advanceTime, renderSyncedApp } from '../../test/sync/syncScreens';
+import { renderApp, renderSyncedApp, restartApp } from '../../test/renderApp';
+import { advanceTime, emitAppState, pressButton } from '../../test/screenActions';
 import {
   buildSyncedRun,
   interceptNextUpload,

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressByLabel, renderHome } from '../../../test/leagueScreens';
+import { renderHome } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 
 const TITLE = 'Recap: week of Dec 28';
 
@@ -79,7 +80,7 @@ it('comes after the status', async () => {
 it("opens that week's matchup", async () => {
   await renderRecap();
 
-  await pressByLabel('See the final scores');
+  await pressButton('See the final scores');
 
   expect(await screen.findByText('Week of Dec 28')).toBeOnTheScreen();
 });
@@ -87,7 +88,7 @@ it("opens that week's matchup", async () => {
 it('disappears and is dismissed on the server', async () => {
   const { api } = await renderRecap();
 
-  await pressByLabel('Dismiss recap');
+  await pressButton('Dismiss recap');
 
   await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
   expect(api.state.home.recap).toBeNull();
@@ -97,7 +98,7 @@ it('returns with an error when the dismissal fails', async () => {
   const { device } = await renderRecap();
   act(() => device.setState({ isOffline: true }));
 
-  await pressByLabel('Dismiss recap');
+  await pressButton('Dismiss recap');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Can't reach Relay Five/);
   expect(screen.getByText(TITLE)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
-import { pressButton, restartApp } from '../../../test/screenActions';
-import { advanceTime, renderSyncedApp } from '../../../test/sync/syncScreens';
+import { renderSyncedApp, restartApp } from '../../../test/renderApp';
+import { advanceTime, pressButton } from '../../../test/screenActions';
 import {
   advanceDeviceClock,
   buildSyncedRun,

@@ -5,8 +5,8 @@ import {
   createHealthKitStore,
   LOCKED_PHONE_ERROR,
 } from '../../../test/health/fakeHealthKit';
-import { pressButton } from '../../../test/screenActions';
-import { advanceTime, renderSyncedApp } from '../../../test/sync/syncScreens';
+import { renderSyncedApp } from '../../../test/renderApp';
+import { advanceTime, pressButton } from '../../../test/screenActions';
 import { buildSyncedRun, listStoredRunIds, silenceErrorLog } from '../../../test/sync/syncSessions';
 import { createTestEnvironment } from '../../../test/testEnvironment';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, restartApp } from '../../../test/screenActions';
-import { renderSyncedApp } from '../../../test/sync/syncScreens';
+import { renderSyncedApp, restartApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 import { buildSyncedRun, rejectUploadsOf } from '../../../test/sync/syncSessions';
 import { createTestEnvironment } from '../../../test/testEnvironment';
 

@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { renderApp } from '../../../test/renderApp';
-import { openYouTab, pressButton, typeText } from '../../../test/screenActions';
+import { openTab, pressButton, typeText } from '../../../test/screenActions';
 
 async function renderDeleteAccount(confirmation) {
   const environment = renderApp();
-  await openYouTab();
+  await openTab('You');
   await pressButton('Delete account');
   await typeText('Type DELETE to confirm', confirmation);
   return environment;

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
-import { openYouTab, pressButton, typeText } from '../../../test/screenActions';
+import { openTab, pressButton, typeText } from '../../../test/screenActions';
 
 async function renderEditProfile() {
   const environment = renderApp();
-  await openYouTab();
+  await openTab('You');
   await pressButton('Edit profile');
   return environment;
 }

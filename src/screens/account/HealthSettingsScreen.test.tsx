@@ -2,12 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildRun, buildUser } from '../../../dev/inMemoryApi/seedData';
 import { renderApp } from '../../../test/renderApp';
-import { openYouTab, pressButton } from '../../../test/screenActions';
+import { openTab, pressButton } from '../../../test/screenActions';
 import { createTestEnvironment } from '../../../test/testEnvironment';
 
 async function renderHealthSettings(options = {}) {
   const environment = renderApp(createTestEnvironment(options));
-  await openYouTab();
+  await openTab('You');
   await pressButton(/^(Apple Health|Health Connect)\./);
   return environment;
 }

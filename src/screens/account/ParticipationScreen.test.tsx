@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildUser } from '../../../dev/inMemoryApi/seedData';
 import { renderApp } from '../../../test/renderApp';
-import { openYouTab, pressButton } from '../../../test/screenActions';
+import { openTab, pressButton } from '../../../test/screenActions';
 import { createTestEnvironment } from '../../../test/testEnvironment';
 
 async function renderParticipation(user = buildUser()) {
   const environment = renderApp(createTestEnvironment({ apiState: { user } }));
-  await openYouTab();
+  await openTab('You');
   await pressButton(/^Take a break\./);
   return environment;
 }
@@ -21,7 +21,7 @@ it('states the effective date and that billing continues', async () => {
 
 it('shows the later date when the server has opened a week since the last fetch', async () => {
   const { api } = renderApp();
-  await openYouTab();
+  await openTab('You');
   api.state.user.nextAssignmentWeekId = '2027-01-18';
 
   await pressButton(/^Take a break\./);

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildRun, buildUser } from '../../../dev/inMemoryApi/seedData';
 import { renderApp } from '../../../test/renderApp';
-import { openYouTab, pressButton } from '../../../test/screenActions';
+import { openTab, pressButton } from '../../../test/screenActions';
 import { createTestEnvironment } from '../../../test/testEnvironment';
 import { useAppearanceStore } from '../../stores/appearanceStore';
 import { darkPalette } from '../../theme';
@@ -12,7 +12,7 @@ beforeEach(() => useAppearanceStore.setState({ appearance: 'automatic' }));
 
 async function renderYou(options = {}) {
   const environment = renderApp(createTestEnvironment(options));
-  await openYouTab();
+  await openTab('You');
   return environment;
 }
 
@@ -25,7 +25,7 @@ async function renderYouWithUnsentRun() {
   await waitFor(() =>
     expect(environment.api.requests.map(({ route }) => route)).toContain('POST /runs/sync'),
   );
-  await openYouTab();
+  await openTab('You');
   return environment;
 }
 

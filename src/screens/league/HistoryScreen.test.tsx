@@ -2,17 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { buildHistoryWeek } from '../../../dev/inMemoryApi/seedData';
 import {
-  advanceTime,
-  pressByLabel,
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
   renderHome,
-} from '../../../test/leagueScreens';
+} from '../../../test/renderApp';
+import { advanceTime, openTab, pressButton } from '../../../test/screenActions';
 
 async function renderHistory(historyWeeks) {
   const app = await renderHome();
   app.api.state.historyWeeks = historyWeeks;
-  await pressByLabel('History');
+  await openTab('History');
   await screen.findByText(/past weeks/i);
   return app;
 }
@@ -92,7 +91,7 @@ describe('a week', () => {
   it('opens its final matchup', async () => {
     await renderHistory(buildWeeks(1));
 
-    await pressByLabel(/^Week of Dec 28/);
+    await pressButton(/^Week of Dec 28/);
 
     expect(await screen.findByText('Lost by 2.7')).toBeOnTheScreen();
   });
@@ -109,7 +108,7 @@ describe('a long history', () => {
     const { api } = await renderHome();
     const data = { weeks: buildWeeks(260), nextCursor: null };
     api.interceptors.set('GET /history', () => ({ status: 200, data }));
-    await pressByLabel('History');
+    await openTab('History');
     await screen.findByText('Past weeks');
   }
 
@@ -144,7 +143,7 @@ describe('loading', () => {
   it('shows a skeleton until the first response', async () => {
     renderAppWithPendingRoute('GET /history');
 
-    await pressByLabel('History');
+    await openTab('History');
 
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   });
@@ -157,11 +156,11 @@ describe('loading', () => {
 
   it('retries a failed request', async () => {
     const { api } = renderAppWithFailingRoute('GET /history');
-    await pressByLabel('History');
+    await openTab('History');
     await screen.findByText("Couldn't load this");
     api.interceptors.clear();
 
-    await pressByLabel('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('vs Ridge Foxes')).toBeOnTheScreen();
   });
@@ -177,11 +176,11 @@ describe('loading', () => {
 
   it('shows a week that closed while another tab was open', async () => {
     const { api } = await renderHistory([]);
-    await pressByLabel('Home');
+    await openTab('Home');
     await advanceTime(60_000);
     api.state.historyWeeks = buildWeeks(1);
 
-    await pressByLabel('History');
+    await openTab('History');
 
     expect(await screen.findByText('vs Ridge Foxes')).toBeOnTheScreen();
   });

@@ -3,13 +3,12 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { RefreshControl } from 'react-native';
 import { buildHome } from '../../../dev/inMemoryApi/seedData';
 import {
-  advanceTime,
-  pressByLabel,
+  renderApp,
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
   renderHome,
-} from '../../../test/leagueScreens';
-import { renderApp } from '../../../test/renderApp';
+} from '../../../test/renderApp';
+import { advanceTime, pressButton } from '../../../test/screenActions';
 
 const STATUS = 'Close the gap: team trails by 2.7';
 const IN_TWO_MINUTES = '2027-01-08T17:02:00Z';
@@ -59,7 +58,7 @@ describe('with a matchup', () => {
   it('opens Run Detail from the best run', async () => {
     await renderHome();
 
-    await pressByLabel('3.10 mi at 9:00/mi');
+    await pressButton('3.10 mi at 9:00/mi');
 
     expect(await screen.findByText('Hide from league')).toBeOnTheScreen();
   });
@@ -79,7 +78,7 @@ describe('with a matchup', () => {
   it("opens the previous week's matchup until it is final", async () => {
     await renderHome({ previousWeek: { weekId: '2026-12-28', closesAt: IN_TWO_MINUTES } });
 
-    await pressByLabel(/^Last week isn't final yet/);
+    await pressButton(/^Last week isn't final yet/);
 
     expect(await screen.findByText('Week of Dec 28')).toBeOnTheScreen();
   });
@@ -135,7 +134,7 @@ describe('without a team', () => {
     const pausedState = { isParticipationPaused: true };
     await renderHome({ ...WAITING_HOME, ...pausedState }, pausedState);
 
-    await pressByLabel('Manage your break');
+    await pressButton('Manage your break');
 
     expect(await screen.findByLabelText("I'm back")).toBeOnTheScreen();
   });
@@ -154,7 +153,7 @@ describe('loading', () => {
     await screen.findByText("Couldn't load this");
     api.interceptors.clear();
 
-    await pressByLabel('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText(STATUS)).toBeOnTheScreen();
   });

@@ -1,16 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildMatchup, buildSlot } from '../../../dev/inMemoryApi/seedData';
 import {
-  pressByLabel,
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
   renderHome,
-} from '../../../test/leagueScreens';
+} from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 
 async function renderMatchup(overrides = {}) {
   const app = await renderHome();
   app.api.state.matchups = [buildMatchup(overrides)];
-  await pressByLabel(/^Matchup/);
+  await pressButton(/^Matchup/);
   await screen.findAllByText('Best four count');
   return app;
 }
@@ -120,15 +120,15 @@ describe('rosters', () => {
 
 describe('reporting a name', () => {
   async function openReportDialog(rowLabel) {
-    await pressByLabel(rowLabel);
-    await pressByLabel('Report name');
+    await pressButton(rowLabel);
+    await pressButton('Report name');
   }
 
   it('hides the name after confirmation', async () => {
     await renderMatchup();
     await openReportDialog(/^Kofi/);
 
-    await pressByLabel('Report');
+    await pressButton('Report');
 
     expect(await screen.findByText('Name hidden')).toBeOnTheScreen();
     expect(screen.queryByText('Kofi')).not.toBeOnTheScreen();
@@ -139,7 +139,7 @@ describe('reporting a name', () => {
     const { api } = await renderMatchup({ team });
     await openReportDialog(/^Maya/);
 
-    await pressByLabel('Report');
+    await pressButton('Report');
 
     await screen.findByText('Name hidden');
     expect(api.requests).toContainEqual({
@@ -152,7 +152,7 @@ describe('reporting a name', () => {
     const { api } = await renderMatchup();
     await openReportDialog(/^Kofi/);
 
-    await pressByLabel('Cancel');
+    await pressButton('Cancel');
 
     expect(screen.queryByText('Report “Kofi”?')).not.toBeOnTheScreen();
     expect(api.requests.map(({ route }) => route)).not.toContain('POST /matchup/:weekId/reports');
@@ -163,7 +163,7 @@ describe('reporting a name', () => {
     await openReportDialog(/^Kofi/);
     act(() => device.setState({ isOffline: true }));
 
-    await pressByLabel('Report');
+    await pressButton('Report');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Can't reach Relay Five/);
   });
@@ -174,7 +174,7 @@ describe('reporting a name', () => {
   ])('is not offered for %s', async (_description, slotOverrides, rowLabel) => {
     await renderMatchup({ team: buildTeam([buildSlot(slotOverrides)]) });
 
-    await pressByLabel(rowLabel);
+    await pressButton(rowLabel);
 
     expect(screen.getByLabelText(rowLabel)).toBeExpanded();
     expect(screen.queryByLabelText('Report name')).not.toBeOnTheScreen();
@@ -185,18 +185,18 @@ describe('loading', () => {
   it('shows a skeleton until the first response', async () => {
     renderAppWithPendingRoute('GET /matchup/:weekId');
 
-    await pressByLabel(/^Matchup/);
+    await pressButton(/^Matchup/);
 
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   });
 
   it('retries a failed request', async () => {
     const { api } = renderAppWithFailingRoute('GET /matchup/:weekId');
-    await pressByLabel(/^Matchup/);
+    await pressButton(/^Matchup/);
     await screen.findByText("Couldn't load this");
     api.interceptors.clear();
 
-    await pressByLabel('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Behind by 2.7')).toBeOnTheScreen();
   });
@@ -205,7 +205,7 @@ describe('loading', () => {
     const { api } = await renderHome();
     api.state.matchups = [];
 
-    await pressByLabel(/^Matchup/);
+    await pressButton(/^Matchup/);
 
     expect(await screen.findByText('No matchup for this week')).toBeOnTheScreen();
   });

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import {
-  pressByLabel,
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
   renderHome,
-} from '../../../test/leagueScreens';
+} from '../../../test/renderApp';
+import { openTab, pressButton } from '../../../test/screenActions';
 
 async function openScoringGuide() {
-  await pressByLabel(/^How scoring works/);
+  await pressButton(/^How scoring works/);
   await screen.findByText('Every run gets a raw score');
 }
 
@@ -51,7 +51,7 @@ it('opens offline with the cached scores', async () => {
 
 it("shows the rules while the runner's scores load", async () => {
   renderAppWithPendingRoute('GET /home');
-  await pressByLabel('You');
+  await openTab('You');
 
   await openScoringGuide();
 
@@ -60,12 +60,12 @@ it("shows the rules while the runner's scores load", async () => {
 
 it("retries a failed request for the runner's scores", async () => {
   const { api } = renderAppWithFailingRoute('GET /home');
-  await pressByLabel('You');
+  await openTab('You');
   await openScoringGuide();
   await screen.findByText("Couldn't load this");
   api.interceptors.clear();
 
-  await pressByLabel('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByLabelText('Baseline: 140.0')).toBeOnTheScreen();
 });

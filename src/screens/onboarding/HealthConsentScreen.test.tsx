@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildNewUser, SEED_NOW } from '../../../dev/inMemoryApi/seedData';
-import { renderApp } from '../../../test/renderApp';
-import { emitAppState, pressButton, restartApp } from '../../../test/screenActions';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { emitAppState, pressButton } from '../../../test/screenActions';
 import { createTestEnvironment } from '../../../test/testEnvironment';
 
 const STORE_NAME = Platform.OS === 'ios' ? 'Apple Health' : 'Health Connect';

@@ -6,8 +6,8 @@ import {
   listEntitlementRequests,
   pressEnabledButton,
 } from '../../../test/membershipScreen';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton, restartApp } from '../../../test/screenActions';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { advanceTime, pressButton } from '../../../test/screenActions';
 
 const renderMembership = (options) => renderApp(createNonMemberEnvironment(options));
 const getButton = (name) => screen.getByRole('button', { name });
@@ -59,7 +59,7 @@ describe('the offer', () => {
   it('does not show the price from an earlier launch', async () => {
     const app = renderMembership();
     await screen.findByText('$4.99');
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await advanceTime(5000);
     app.adapters.billing.getOffer = createPendingPromise;
 
     restartApp(app);

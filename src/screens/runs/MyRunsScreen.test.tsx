@@ -3,11 +3,10 @@ import { RefreshControl, ScrollView, SectionList } from 'react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildRun, buildUser } from '../../../dev/inMemoryApi/seedData';
 import {
-  advanceTime,
-  pressByLabel,
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
-} from '../../../test/leagueScreens';
+  restartApp,
+} from '../../../test/renderApp';
 import {
   buildExcludedRun,
   buildRunWithoutDistance,
@@ -16,7 +15,7 @@ import {
   restartOfflineOnMyRuns,
   RUN_ROW_LABEL,
 } from '../../../test/runScreens';
-import { pressButton, restartApp } from '../../../test/screenActions';
+import { advanceTime, openTab, pressButton } from '../../../test/screenActions';
 import {
   buildSyncedRun,
   listRequestBodies,
@@ -146,7 +145,7 @@ describe('states', () => {
   it('shows a skeleton while the first page loads', async () => {
     renderAppWithPendingRoute('GET /runs');
 
-    await pressByLabel('My Runs');
+    await openTab('My Runs');
 
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   });
@@ -159,7 +158,7 @@ describe('states', () => {
 
   it('loads the list when a failed request is retried', async () => {
     const { api } = renderAppWithFailingRoute('GET /runs');
-    await pressByLabel('My Runs');
+    await openTab('My Runs');
     await screen.findByText("Couldn't load this");
     api.interceptors.clear();
 
@@ -234,7 +233,7 @@ describe('paging', () => {
     await scrollToEnd();
     api.interceptors.clear();
 
-    await pressByLabel('Try again');
+    await pressButton('Try again');
 
     await waitFor(() => expect(countLoadedRuns()).toBe(2 * PAGE_SIZE));
   });
@@ -255,7 +254,7 @@ describe('paging', () => {
     app.api.requests.length = 0;
 
     restartApp(app);
-    await pressByLabel('My Runs');
+    await openTab('My Runs');
     await advanceTime(1000);
 
     expect(listRequestBodies(app.api, 'GET /runs')).toHaveLength(3);

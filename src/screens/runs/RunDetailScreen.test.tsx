@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildRun, buildUser } from '../../../dev/inMemoryApi/seedData';
-import {
-  advanceTime,
-  pressByLabel,
-  renderAppWithFailingRoute,
-  renderAppWithPendingRoute,
-} from '../../../test/leagueScreens';
+import { renderAppWithFailingRoute, renderAppWithPendingRoute } from '../../../test/renderApp';
 import {
   buildExcludedRun,
   buildRunWithoutDistance,
@@ -15,7 +10,7 @@ import {
   restartOfflineOnMyRuns,
   RUN_ROW_LABEL,
 } from '../../../test/runScreens';
-import { pressButton } from '../../../test/screenActions';
+import { advanceTime, openTab, pressButton } from '../../../test/screenActions';
 import { silenceErrorLog } from '../../../test/sync/syncSessions';
 
 const ARITHMETIC = 'Distance 31.0 + pace 111.1 = 142.1';
@@ -110,7 +105,7 @@ describe('the explanation', () => {
 describe('loading', () => {
   it("shows the list's copy before its own request completes", async () => {
     renderAppWithPendingRoute('GET /runs/:id');
-    await pressByLabel('My Runs');
+    await openTab('My Runs');
 
     await pressButton(RUN_ROW_LABEL);
 

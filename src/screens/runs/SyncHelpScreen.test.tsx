@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
-import { openYouTab, pressButton } from '../../../test/screenActions';
-import { renderSyncedApp } from '../../../test/sync/syncScreens';
+import { renderSyncedApp } from '../../../test/renderApp';
+import { openTab, pressButton } from '../../../test/screenActions';
 import {
   buildSyncedRun,
   interceptNextUpload,
@@ -17,7 +17,7 @@ const STORE_NAME = Platform.OS === 'ios' ? 'Apple Health' : 'Health Connect';
 silenceErrorLog();
 
 async function openSyncHelp() {
-  await openYouTab();
+  await openTab('You');
   await pressButton(/^Where's my run\?/);
 }
 

@@ -7,8 +7,7 @@ import {
   createHealthKitStore,
   LOCKED_PHONE_ERROR,
 } from '../../../test/health/fakeHealthKit';
-import { renderApp } from '../../../test/renderApp';
-import { renderSyncedApp } from '../../../test/sync/syncScreens';
+import { renderApp, renderSyncedApp } from '../../../test/renderApp';
 import {
   advanceDeviceClock,
   listStoredRunIds,
