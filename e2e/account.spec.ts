@@ -2,7 +2,13 @@ import { getVisibleText, openTab, pressButton, signInAsSeededRunner } from './su
 import { advanceToNextWeek, setDeviceOption } from './support/devPanel';
 import { expect, test } from './support/fixtures';
 
-const MATCHUP_PATH = '/matchup/2027-01-04';
+/** The Apple button always presents Sam's identity, so this replaces it in the request. */
+async function signInAsTeammate(page) {
+  await page.route('**/auth/session', (route) =>
+    route.fallback({ postData: { ...route.request().postDataJSON(), identityToken: 'demo-maya' } }),
+  );
+  await pressButton(page, 'Sign in with Apple');
+}
 
 async function saveDisplayName(page, displayName) {
   await page.getByRole('textbox', { name: 'Display name' }).fill(displayName);
@@ -71,9 +77,7 @@ test('a name with a bidirectional override is refused beside the field', async (
 
 test('acceptance 12: deleting the account removes the user and runs, and empties the slot', async ({
   page,
-  server,
 }) => {
-  const teammate = await server.signIn('demo-maya');
   await signInAsSeededRunner(page);
   await openFromYouTab(page, 'Delete account');
 
@@ -82,12 +86,18 @@ test('acceptance 12: deleting the account removes the user and runs, and empties
 
   // The same Apple identity now starts a new account.
   await pressButton(page, 'Sign in with Apple');
-  await expect(getVisibleText(page, 'Step 1 of 3')).toBeVisible();
-  const newAccount = await server.createMember('Sam', 'demo-sam');
-  expect(await newAccount.sendRequest('GET', '/runs')).toMatchObject({ runs: [] });
-  const { team } = await teammate.sendRequest('GET', MATCHUP_PATH);
-  expect(team.slots.filter((slot) => slot === null)).toHaveLength(1);
-  expect(team.slots).not.toContainEqual(expect.objectContaining({ displayName: 'Sam' }));
+  await pressButton(page, 'Continue');
+  await saveDisplayName(page, 'Sam');
+  await pressButton(page, 'Start trial');
+  await openTab(page, 'My Runs');
+  await expect(getVisibleText(page, 'No runs yet')).toBeVisible();
+
+  await openFromYouTab(page, 'Sign out');
+  await signInAsTeammate(page);
+  await pressButton(page, /^Matchup/);
+  await expect(page.getByRole('button', { name: 'Maya (you)' })).toBeVisible();
+  await expect(getVisibleText(page, 'Empty slot')).toHaveCount(1);
+  await expect(getVisibleText(page, 'Sam')).toBeHidden();
 });
 
 test("a break takes the runner off next week's team, and I'm back returns them", async ({
