@@ -68,7 +68,6 @@ export function HealthAccessBlocked({
       <Notice
         tone="warning"
         icon="heart-dislike"
-        title={t(`sync.help.access.${problem}`)}
         message={t(`sync.reconnect.${problem}.message`, { store })}
       />
       <Notice tone="neutral" icon="information-circle" message={t('health.canStillBrowse')} />

@@ -38,7 +38,7 @@ export const membership = {
   },
   benefits: {
     team: {
-      title: 'A team of five, a new opponent every week',
+      title: 'A team of five, a weekly matchup',
       description: 'New runners are placed on Mondays.',
     },
     handicap: {
