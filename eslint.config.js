@@ -68,6 +68,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // Playwright requires an object pattern as a fixture's first parameter, even an empty one.
+    files: ['e2e/**/*.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['index.ts', 'src/**', 'modules/**', 'server/src/**'],

@@ -8,7 +8,7 @@ interface DevClockResponse {
   nextWeekAt: string;
 }
 
-const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? '3000';
+const API_PORT = (process.env.EXPO_PUBLIC_DEV_API_PORT as string | undefined) ?? '3000';
 // A phone reaches the server at the host that served the bundle. A browser has no hostUri.
 const bundleHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? window.location.hostname;
 
