@@ -2,7 +2,7 @@ import {
   addWeeks,
   getClosesAt,
   getClosingStartsAt,
-  getNextAssignmentWeekId,
+  getNextClosingWeekId,
   getOpensAt,
   type WeekId,
   type WeekState,
@@ -27,13 +27,11 @@ function getNextStepOfWeek({ id: weekId, state }: Week): WeekStep {
 
 /**
  * The earliest step that is due at `now` and has not run. `weeks` must be in ascending order.
- * A league without weeks starts at the latest week whose rosters are due.
+ * A league without weeks starts at the earliest week that still accepts runs.
  */
 export function findNextDueStep(weeks: readonly Week[], now: Date): WeekStep | undefined {
   const latestWeek = weeks.at(-1);
-  const weekId = latestWeek
-    ? addWeeks(latestWeek.id, 1)
-    : addWeeks(getNextAssignmentWeekId(now), -1);
+  const weekId = latestWeek ? addWeeks(latestWeek.id, 1) : getNextClosingWeekId(now);
   const pendingSteps: WeekStep[] = [
     { name: 'openWeek', weekId, dueAt: getOpensAt(weekId) },
     ...weeks.filter((week) => week.state !== 'final').map(getNextStepOfWeek),

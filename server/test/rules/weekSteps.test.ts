@@ -3,8 +3,8 @@ import { findNextDueStep } from '../../src/rules/weekSteps.js';
 
 describe('findNextDueStep', () => {
   it.each([
-    ['2027-01-04', '2027-01-10T08:59:59Z'],
-    ['2027-01-11', '2027-01-10T09:00:00Z'],
+    ['2027-01-04', '2027-01-11T11:59:59Z'],
+    ['2027-01-11', '2027-01-11T12:00:00Z'],
   ])('starts a league without weeks with the week %s at %s', (weekId, now) => {
     expect(findNextDueStep([], new Date(now))).toMatchObject({ name: 'openWeek', weekId });
   });

@@ -13,6 +13,7 @@ import {
   listSlots,
   RESHUFFLE_WEEK,
   runStepsAt,
+  runStepsAtClose,
   runStepsAtOpen,
   startLeague,
   startLeagueWithScores,
@@ -37,6 +38,17 @@ describe('openWeek in a new league', () => {
     await runStepsAt(DEFAULT_NOW);
 
     expect(await getWeekStates()).toEqual({ [WEEK_1]: 'open' });
+  });
+
+  it('adds a run of the launch Sunday to the history', async () => {
+    await runStepsAt('2027-01-10T20:00:00Z');
+    const [member] = await createMembers(1);
+    await syncRuns(member, [buildRun({ startAt: '2027-01-10T15:00:00Z' })]);
+
+    await runStepsAtClose(WEEK_1);
+
+    const { body } = await member.api.get('/history').expect(200);
+    expect(body.weeks).toMatchObject([{ weekId: WEEK_1, bestRaw: 142.1 }]);
   });
 
   it('puts all of 7 members who joined in mid-week on a team the next week', async () => {

@@ -1,5 +1,6 @@
 import { addSeconds } from 'date-fns';
 import { getClosesAt, getOpensAt } from '../../src/rules/weeks.js';
+import { openWeek } from '../../src/scheduler/openWeek.js';
 import { runDueSteps } from '../../src/scheduler/scheduler.js';
 import { syncRawScore } from '../league/leagueFixtures.js';
 import { createTestMember } from '../support/apiClient.js';
@@ -39,7 +40,8 @@ export async function createMembers(memberCount, profile = {}) {
 export async function startLeague(memberCount, profile = {}) {
   clock.setNow('2027-01-01T00:00:00Z');
   const members = await createMembers(memberCount, profile);
-  await runStepsAtOpen(WEEK_1);
+  clock.setNow(getOpensAt(WEEK_1));
+  await openWeek(dependencies, WEEK_1);
   return members;
 }
 
