@@ -3,6 +3,7 @@ import pg from 'pg';
 const OUTAGE_SQLSTATE_PREFIXES = [
   '08', // connection_exception
   '25006', // read_only_sql_transaction, during a failover
+  '25P03', // idle_in_transaction_session_timeout
   '53', // insufficient_resources
   '55000', // object_not_in_prerequisite_state: the database does not accept connections
   '57', // operator_intervention
@@ -23,6 +24,7 @@ const NETWORK_ERROR_CODES: unknown[] = [
 const PG_CONNECTION_MESSAGE_PREFIXES = [
   'Client has encountered a connection error',
   'Connection terminated',
+  'Query read timeout',
   'timeout exceeded when trying to connect',
 ];
 

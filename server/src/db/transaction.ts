@@ -1,4 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
+import { isDatabaseOutageError } from './outageErrors.js';
 
 export async function runInTransaction<Result>(
   pool: Pool,
@@ -12,9 +13,13 @@ export async function runInTransaction<Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => {
-      isConnectionBroken = true;
-    });
+    // In an outage, ROLLBACK could wait for a second timeout. Closing the connection also rolls back.
+    isConnectionBroken = isDatabaseOutageError(error);
+    if (!isConnectionBroken) {
+      await client.query('ROLLBACK').catch(() => {
+        isConnectionBroken = true;
+      });
+    }
     throw error;
   } finally {
     client.release(isConnectionBroken);

@@ -1,49 +1,11 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { createPool } from '../../src/db/pool.js';
+import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../src/db/transaction.js';
 import { createApiClient, createTestMember } from '../support/apiClient.js';
 import { waitForBlockedConnections } from '../support/databaseProbes.js';
 import { buildRun } from '../support/runFixtures.js';
-import { configureApp, databaseUrl, dependencies, pool } from '../support/testServer.js';
+import { pool } from '../support/testServer.js';
+import { startDatabaseProxy } from './databaseProxy.js';
 import { startSyncLoad } from './syncLoad.js';
-
-/** Routes the app's connections to the test database through a TCP proxy that can drop them. */
-async function startDatabaseProxy() {
-  const { hostname, port } = new URL(databaseUrl);
-  const sockets = [];
-  let isAvailable = true;
-  const proxyServer = createServer((socket) => {
-    if (!isAvailable) {
-      socket.resetAndDestroy();
-      return;
-    }
-    sockets.push(socket);
-    pipeline(socket, connect(Number(port || 5432), hostname), socket, () => socket.destroy());
-  });
-  await once(proxyServer.listen(0, '127.0.0.1'), 'listening');
-
-  const proxyUrl = new URL(databaseUrl);
-  proxyUrl.host = `127.0.0.1:${proxyServer.address().port}`;
-  const proxiedPool = createPool(proxyUrl.href, dependencies.logger);
-  configureApp({ pool: proxiedPool });
-  onTestFinished(async () => {
-    await proxiedPool.end();
-    proxyServer.close();
-  });
-
-  return {
-    startOutage() {
-      isAvailable = false;
-      sockets.forEach((socket) => socket.destroy());
-    },
-    endOutage() {
-      isAvailable = true;
-    },
-  };
-}
 
 describe('a database outage', () => {
   it('gives 503 under load, then recovers with every acknowledged run', async () => {
