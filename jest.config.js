@@ -14,7 +14,7 @@ module.exports = {
     // The suites under test/ are slow and do not depend on the platform, so they run once.
     roots: platform === 'ios' ? ['<rootDir>/src', '<rootDir>/test'] : ['<rootDir>/src'],
     testMatch: ['**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/test/jestSetup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_WITH_UNTRANSPILED_SOURCE.join('|')})`],
   })),
 };

@@ -2,14 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { buildErrorResponse } from '../dev/inMemoryApi/inMemoryApi';
 import { buildNewUser } from '../dev/inMemoryApi/seedData';
-import { renderApp, restartApp } from '../test/renderApp';
-import { advanceTime, pressButton } from '../test/screenActions';
-import { createTestEnvironment } from '../test/testEnvironment';
+import { advanceTime, pressButton } from '../test/support/screenActions';
+import { CACHE_SAVE_DELAY_MS, renderApp, restartApp } from '../test/support/testApp';
+import { createTestEnvironment } from '../test/support/testEnvironment';
 import { useAppearanceStore } from './stores/appearanceStore';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
-
-const CACHE_SAVE_DELAY_MS = 2000;
 
 beforeEach(async () => {
   jest.mocked(SplashScreen.hide).mockClear();

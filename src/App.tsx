@@ -9,7 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Adapters } from './adapters/adapters';
 import { ErrorState } from './components/common/ErrorState';
 import { ScreenFrame } from './components/layout/ScreenFrame';
-import { AdaptersContext, SessionManagerContext } from './hooks/appContexts';
+import { AdaptersContext, SessionManagerContext } from './hooks/contextHooks';
 import { HideSplashScreen } from './navigation/HideSplashScreen';
 import { SessionGate } from './navigation/SessionGate';
 import type { SessionManager } from './services/sessionManager';

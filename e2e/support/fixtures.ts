@@ -1,5 +1,5 @@
 import { expect, test as baseTest } from '@playwright/test';
-import { startDevServer } from '../../test/devServerProcess';
+import { startDevServer } from '../../test/support/devServerProcess';
 import { createServerClient } from './serverClient';
 
 const DEFAULT_API_ORIGIN = 'http://127.0.0.1:3000';

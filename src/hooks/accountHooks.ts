@@ -5,7 +5,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
-import { isHealthLinked, type HealthAccess } from '../adapters/health/healthReader';
 import {
   fetchUser,
   saveHealthAccess,
@@ -14,7 +13,7 @@ import {
 } from '../services/api/accountApi';
 import { queryKeys } from '../services/queryCache';
 import type { HealthAccessUpdate, ParticipationUpdate, ProfileUpdate, User } from '../types/api';
-import { useAdapters, useSessionManager, useUserSession } from './appContexts';
+import { useSessionManager, useUserSession } from './contextHooks';
 
 export function useUserQuery(): UseQueryResult<User> {
   const { http } = useUserSession();
@@ -65,19 +64,6 @@ export function useHealthAccessMutation(): UseMutationResult<User, Error, Health
 
 export function useParticipationMutation(): UseMutationResult<User, Error, ParticipationUpdate> {
   return useUserMutation(saveParticipation);
-}
-
-/** Shows the system's permission prompt, then records the consent and the prompt's outcome. */
-export function useHealthConsentMutation(): UseMutationResult<HealthAccess, Error, void> {
-  const { healthReader } = useAdapters();
-  const { mutateAsync: saveAccess } = useHealthAccessMutation();
-  return useMutation({
-    mutationFn: async () => {
-      const access = await healthReader.requestAccess();
-      await saveAccess({ hasConsent: true, healthLinked: isHealthLinked(access) });
-      return access;
-    },
-  });
 }
 
 export function useDeleteAccountMutation(): UseMutationResult<void, Error, void> {

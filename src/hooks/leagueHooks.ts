@@ -17,7 +17,7 @@ import {
 } from '../services/api/leagueApi';
 import { queryKeys } from '../services/queryCache';
 import type { HistoryPage, HistoryWeek, Home, Matchup, NameReport } from '../types/api';
-import { useAdapters, useUserSession } from './appContexts';
+import { useAdapters, useUserSession } from './contextHooks';
 
 const MIN_HOME_REFETCH_DELAY_MS = 30_000;
 const MAX_HOME_REFETCH_DELAY_MS = 10 * millisecondsInMinute;

@@ -4,10 +4,9 @@ import {
   failEntitlementRequests,
   findMemberTab,
   listEntitlementRequests,
-  pressEnabledButton,
-} from '../../test/membershipScreen';
-import { renderApp } from '../../test/renderApp';
-import { advanceTime, emitAppState } from '../../test/screenActions';
+} from '../../test/support/membershipFixtures';
+import { advanceTime, emitAppState, pressEnabledButton } from '../../test/support/screenActions';
+import { renderApp } from '../../test/support/testApp';
 
 function buildPurchase(purchaseToken = 'trial:1', overrides = {}) {
   return {

@@ -16,8 +16,8 @@ import {
 import { playSuccessHaptic } from '../utils/haptics';
 import { logError } from '../utils/logError';
 import { useUser } from './accountHooks';
-import { useAdapters, useUserSession } from './appContexts';
-import { useForegroundEffect } from './useForegroundEffect';
+import { useAdapters, useUserSession } from './contextHooks';
+import { useForegroundEffect } from './lifecycleHooks';
 
 export type PurchaseAction = 'purchase' | 'restore';
 export type PurchaseMutation = UseMutationResult<PurchaseOutcome, Error, PurchaseAction>;

@@ -9,7 +9,7 @@ import {
   updatePreferences,
   type UserPreferences,
 } from '../services/userPreferences';
-import { useUserSession } from './appContexts';
+import { useUserSession } from './contextHooks';
 
 const PREFERENCES_QUERY_KEY = ['preferences'];
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildHome } from '../../dev/inMemoryApi/seedData';
-import { renderApp, restartApp } from '../../test/renderApp';
-import { emitAppState, openTab, pressButton } from '../../test/screenActions';
-import { createTestEnvironment } from '../../test/testEnvironment';
+import { emitAppState, openTab, pressButton } from '../../test/support/screenActions';
+import { renderApp, restartApp } from '../../test/support/testApp';
+import { createTestEnvironment } from '../../test/support/testEnvironment';
 
 const OFFER_TITLE = 'Never miss a week';
 

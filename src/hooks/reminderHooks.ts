@@ -6,9 +6,9 @@ import { planReminders } from '../services/reminders/reminderPlan';
 import type { UserPreferences } from '../services/userPreferences';
 import { logError } from '../utils/logError';
 import { useUser } from './accountHooks';
-import { useAdapters, useUserSession } from './appContexts';
+import { useAdapters, useUserSession } from './contextHooks';
+import { useForegroundEffect } from './lifecycleHooks';
 import { usePreferencesMutation, usePreferencesQuery } from './preferenceHooks';
-import { useForegroundEffect } from './useForegroundEffect';
 
 interface ReminderSettings {
   /** Undefined until the stored choice has been read. */

@@ -13,7 +13,7 @@ import { hasErrorCode } from '../services/api/requestError';
 import { fetchRun, fetchRunPage, hideRun, unhideRun } from '../services/api/runsApi';
 import { queryKeys } from '../services/queryCache';
 import type { Run, RunPage } from '../types/api';
-import { useUserSession } from './appContexts';
+import { useUserSession } from './contextHooks';
 
 export type RunsQuery = UseInfiniteQueryResult<InfiniteData<RunPage>>;
 

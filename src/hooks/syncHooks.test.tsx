@@ -1,16 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildHome, buildUser } from '../../dev/inMemoryApi/seedData';
-import { renderApp, renderSyncedApp, restartApp } from '../../test/renderApp';
-import { advanceTime, emitAppState, pressButton } from '../../test/screenActions';
 import {
-  buildSyncedRun,
   interceptNextUpload,
   listRequestBodies,
   listStoredRunIds,
-  silenceErrorLog,
-} from '../../test/sync/syncSessions';
-import { createTestEnvironment } from '../../test/testEnvironment';
+} from '../../test/support/apiRequests';
+import { silenceErrorLog } from '../../test/support/errorLog';
+import { advanceTime, emitAppState, pressButton } from '../../test/support/screenActions';
+import { buildSyncedRun } from '../../test/support/syncFixtures';
+import { renderApp, renderSyncedApp, restartApp } from '../../test/support/testApp';
+import { createTestEnvironment } from '../../test/support/testEnvironment';
 import { queryKeys } from '../services/queryCache';
 
 silenceErrorLog();

@@ -2,14 +2,13 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isHealthLinked, type HealthAccess } from '../adapters/health/healthReader';
 import type { RunSync } from '../services/sync/runSync';
 import type { SyncState } from '../services/sync/syncState';
 import type { SyncStatus } from '../services/sync/syncStore';
 import { canSyncRuns } from '../services/sync/syncUser';
 import { playSuccessHaptic } from '../utils/haptics';
 import { useUser } from './accountHooks';
-import { useAdapters, useUserSession } from './appContexts';
+import { useAdapters, useUserSession } from './contextHooks';
 
 interface RunSyncView
   extends
@@ -19,10 +18,6 @@ interface RunSyncView
   unsentRunCount: number;
   unreadableWorkoutCount: number;
 }
-
-/** Why no runs can be read. */
-export type AccessProblem =
-  'noConsent' | Exclude<HealthAccess, 'granted' | 'grantedWithoutHeartRate'>;
 
 export function useRunSync(): RunSyncView {
   const { store, syncNow, dismissRejections } = useUserSession().runSync;
@@ -37,15 +32,6 @@ export function useRunSync(): RunSyncView {
     })),
   );
   return { ...status, syncNow, dismissRejections };
-}
-
-export function useAccessProblem(): AccessProblem | null {
-  const { healthConsentAt } = useUser();
-  const { healthAccess } = useRunSync();
-  if (healthConsentAt === null) {
-    return 'noConsent';
-  }
-  return healthAccess === null || isHealthLinked(healthAccess) ? null : healthAccess;
 }
 
 /** A sync that the runner asked for. `isPending` ignores automatic syncs. */

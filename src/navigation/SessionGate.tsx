@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 import { useUserQuery } from '../hooks/accountHooks';
-import { UserSessionContext, useSessionManager } from '../hooks/appContexts';
+import { UserSessionContext, useSessionManager } from '../hooks/contextHooks';
 import { usePreferencesQuery } from '../hooks/preferenceHooks';
 import { AccountLoadingScreen } from '../screens/account/AccountLoadingScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';

@@ -1,5 +1,5 @@
 import { buildErrorResponse } from '../../dev/inMemoryApi/inMemoryApi';
-import { createTestEnvironment } from '../../test/testEnvironment';
+import { createTestEnvironment } from '../../test/support/testEnvironment';
 import { fetchUser } from './api/accountApi';
 import { createSessionManager } from './sessionManager';
 

@@ -1,6 +1,6 @@
 import { hideRun } from '../../src/services/api/runsApi';
-import { buildWorkout, createHealthKitStore, STRAVA } from '../health/fakeHealthKit';
-import { createServerMember, syncToServer } from './serverMember';
+import { buildWorkout, createHealthKitStore, STRAVA } from '../support/fakeHealthKit';
+import { createServerMember, syncToServer } from '../support/serverFixtures';
 
 it('scores 4,988.9664 m in 1,674 s as 142.1', async () => {
   const runs = await syncToServer(createHealthKitStore([buildWorkout()]));

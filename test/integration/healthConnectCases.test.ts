@@ -5,9 +5,9 @@ import {
   buildSegment,
   createHealthConnectStore,
   STRAVA_PACKAGE,
-} from '../health/fakeHealthConnect';
-import { buildSyncedRuns } from '../sync/syncSessions';
-import { createServerMember, syncToServer } from './serverMember';
+} from '../support/fakeHealthConnect';
+import { createServerMember, syncToServer } from '../support/serverFixtures';
+import { buildSyncedRuns } from '../support/syncFixtures';
 
 it('scores 4,988.9664 m in 1,674 s as 142.1', async () => {
   const runs = await syncToServer(createHealthConnectStore(buildRunRecords({})));

@@ -6,9 +6,10 @@ import { AxiosError } from 'axios';
 import { buildErrorResponse } from '../../dev/inMemoryApi/inMemoryApi';
 import { fetchHome } from '../../src/services/api/leagueApi';
 import { queryKeys } from '../../src/services/queryCache';
-import { buildWorkout, createHealthKitStore } from '../health/fakeHealthKit';
-import { launchSession, silenceErrorLog } from '../sync/syncSessions';
-import { createServerMember, sendHttpRequest } from './serverMember';
+import { silenceErrorLog } from '../support/errorLog';
+import { buildWorkout, createHealthKitStore } from '../support/fakeHealthKit';
+import { createServerMember, sendHttpRequest } from '../support/serverFixtures';
+import { launchSession } from '../support/syncFixtures';
 
 silenceErrorLog();
 

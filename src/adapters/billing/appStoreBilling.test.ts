@@ -1,4 +1,4 @@
-import { createNativeEventMock } from '../../../test/nativeEventMock';
+import { createFakeNativeEvent } from '../../../test/support/fakeNativeEvent';
 import { createAppStoreBilling } from './appStoreBilling';
 
 const ACCOUNT_TOKEN = '00000000-0000-4000-8000-0000000000B1';
@@ -23,7 +23,7 @@ function createTestBilling({
   unfinishedTransactions = [],
 } = {}) {
   const storeKit = {
-    ...createNativeEventMock(),
+    ...createFakeNativeEvent(),
     getProduct: async () => ({ displayPrice: '4,99 €', introductoryOffer }),
     purchaseProduct: jest.fn(
       async () => purchaseResult ?? { status: 'success', transaction: buildTransaction() },

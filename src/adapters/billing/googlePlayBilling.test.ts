@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { PLAY_RESPONSE_CODE } from '../../../modules/store-billing';
-import { createNativeEventMock } from '../../../test/nativeEventMock';
+import { createFakeNativeEvent } from '../../../test/support/fakeNativeEvent';
 import { createGooglePlayBilling } from './googlePlayBilling';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
@@ -43,7 +43,7 @@ function createTestBilling({
   update = buildUpdate(PLAY_RESPONSE_CODE.ok, [buildPurchase()]),
 } = {}) {
   const play = {
-    ...createNativeEventMock(),
+    ...createFakeNativeEvent(),
     startConnection: jest.fn().mockResolvedValue(undefined),
     listOffers: async () => offers,
     listPurchases: async () => ownedPurchases,

@@ -1,14 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { silenceErrorLog } from '../../../test/support/errorLog';
 import {
   buildWorkout,
   createHealthKitStore,
   LOCKED_PHONE_ERROR,
   STRAVA,
   WATCH,
-} from '../../../test/health/fakeHealthKit';
-import { readWorkouts } from '../../../test/health/readWorkouts';
-import { silenceErrorLog } from '../../../test/sync/syncSessions';
+} from '../../../test/support/fakeHealthKit';
+import { readWorkouts } from '../../../test/support/healthFixtures';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { AppState } from 'react-native';
-import { buildRunRecords, createHealthConnectStore } from '../../../test/health/fakeHealthConnect';
-import { readWorkouts } from '../../../test/health/readWorkouts';
+import { buildRunRecords, createHealthConnectStore } from '../../../test/support/fakeHealthConnect';
+import { readWorkouts } from '../../../test/support/healthFixtures';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 

@@ -1,3 +1,4 @@
+import { silenceErrorLog } from '../../../test/support/errorLog';
 import {
   buildDistance,
   buildHeartRate,
@@ -7,9 +8,8 @@ import {
   buildSession,
   createHealthConnectStore,
   STRAVA_PACKAGE,
-} from '../../../test/health/fakeHealthConnect';
-import { readWorkouts } from '../../../test/health/readWorkouts';
-import { silenceErrorLog } from '../../../test/sync/syncSessions';
+} from '../../../test/support/fakeHealthConnect';
+import { readWorkouts } from '../../../test/support/healthFixtures';
 
 silenceErrorLog();
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { HealthAccess } from '../../adapters/health/healthReader';
-import { useHealthConsentMutation } from '../../hooks/accountHooks';
+import { useHealthConsentMutation } from '../../hooks/healthHooks';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

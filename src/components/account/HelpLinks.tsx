@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenWebPage } from '../../hooks/useOpenWebPage';
+import { useOpenWebPage } from '../../hooks/webPageHooks';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SettingsRow } from '../common/SettingsRow';
 import { SettingsGroup } from './SettingsGroup';

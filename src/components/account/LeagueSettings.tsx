@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/accountHooks';
+import { useAccessProblem, useHealthStoreName, type AccessProblem } from '../../hooks/healthHooks';
 import { useReminderSettings } from '../../hooks/reminderHooks';
-import { useAccessProblem, type AccessProblem } from '../../hooks/syncHooks';
-import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ErrorNotice } from '../common/ErrorNotice';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOpenWebPage } from '../../hooks/useOpenWebPage';
+import { useOpenWebPage } from '../../hooks/webPageHooks';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';

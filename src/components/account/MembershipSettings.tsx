@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/accountHooks';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { useManageMembership } from '../../hooks/membershipHooks';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { ErrorNotice } from '../common/ErrorNotice';
 import { SettingsRow } from '../common/SettingsRow';
 import { SettingsGroup } from './SettingsGroup';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ProfileForm } from '../../hooks/useProfileForm';
+import type { ProfileForm } from '../../hooks/profileHooks';
 import { FormField } from '../form/FormField';
 import { SegmentedControl } from '../form/SegmentedControl';
 import { TextField } from '../form/TextField';

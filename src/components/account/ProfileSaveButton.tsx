@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ProfileForm } from '../../hooks/useProfileForm';
+import type { ProfileForm } from '../../hooks/profileHooks';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { Button } from '../common/Button';
 import { ErrorNotice } from '../common/ErrorNotice';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSessionManager, useUserSession } from '../../hooks/appContexts';
+import { useSessionManager, useUserSession } from '../../hooks/contextHooks';
 import { useRunSync } from '../../hooks/syncHooks';
 import { logError } from '../../utils/logError';
 import { Button } from '../common/Button';

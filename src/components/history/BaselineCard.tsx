@@ -1,7 +1,7 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import type { HistoryWeek } from '../../types/api';
 import { formatPoints, formatSignedPoints } from '../../utils/measurementFormat';
 import { TrendChart } from '../charts/TrendChart';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
+import { useIsNarrowLayout } from '../../hooks/deviceHooks';
 import { i18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { COLORS_BY_TONE, spacing } from '../../theme';

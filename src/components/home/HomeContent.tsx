@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
-import { useHasPassed } from '../../hooks/useHasPassed';
+import { useHasPassed } from '../../hooks/clockHooks';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Home } from '../../types/api';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import type { Home } from '../../types/api';

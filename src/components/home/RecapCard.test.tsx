@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { renderHome } from '../../../test/renderApp';
-import { pressButton } from '../../../test/screenActions';
+import { pressButton } from '../../../test/support/screenActions';
+import { renderHome } from '../../../test/support/testApp';
 
 const TITLE = 'Recap: week of Dec 28';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { useDismissRecapMutation } from '../../hooks/leagueHooks';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme';

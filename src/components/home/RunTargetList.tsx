@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUser } from '../../hooks/accountHooks';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/deviceHooks';
 import { i18n } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import type { RunTarget } from '../../types/api';

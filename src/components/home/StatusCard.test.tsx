@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildHome } from '../../../dev/inMemoryApi/seedData';
-import { renderHome } from '../../../test/renderApp';
+import { renderHome } from '../../../test/support/testApp';
 
 const KILOMETERS_PER_MILE = 1.609344;
 const NO_RUN_HOME = { status: { kind: 'noQualifyingRun', pointDifference: null }, bestRun: null };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUser } from '../../hooks/accountHooks';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { i18n } from '../../i18n';
 import { spacing } from '../../theme';
 import type { Home } from '../../types/api';

@@ -1,5 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
-import { AdaptersContext } from '../../hooks/appContexts';
+import { AdaptersContext } from '../../hooks/contextHooks';
 import { useCountdownText } from './useCountdownText';
 
 it.each([

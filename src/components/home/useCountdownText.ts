@@ -1,5 +1,5 @@
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
-import { useClockSelector } from '../../hooks/useClockSelector';
+import { useClockSelector } from '../../hooks/clockHooks';
 import { i18n } from '../../i18n';
 
 function formatCountdown(remainingMs: number): string {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/deviceHooks';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { LETTER_DISC_SIZE } from '../common/LetterDisc';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import type { Matchup } from '../../types/api';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';

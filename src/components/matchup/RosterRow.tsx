@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/deviceHooks';
 import { i18n } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 import type { Slot } from '../../types/api';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Offer } from '../../adapters/billing/billing';
-import { useAdapters } from '../../hooks/appContexts';
+import { useAdapters } from '../../hooks/contextHooks';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

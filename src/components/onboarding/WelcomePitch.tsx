@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useHealthStoreName } from '../../hooks/useHealthStoreName';
+import { useHealthStoreName } from '../../hooks/healthHooks';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { FeatureRow } from '../common/FeatureRow';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useHasPassed } from '../../hooks/clockHooks';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { useRunHiddenMutation } from '../../hooks/runHooks';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
-import { useHasPassed } from '../../hooks/useHasPassed';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { Run } from '../../types/api';
 import { playSuccessHaptic } from '../../utils/haptics';

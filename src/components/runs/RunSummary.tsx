@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../hooks/accountHooks';
-import { useHealthStoreName } from '../../hooks/useHealthStoreName';
+import { useHealthStoreName } from '../../hooks/healthHooks';
 import { spacing } from '../../theme';
 import type { Run } from '../../types/api';
 import { formatDistance, formatDistanceValue } from '../../utils/measurementFormat';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { SyncHelpLink } from './SyncHelpLink';

@@ -1,12 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
-import { renderSyncedApp, restartApp } from '../../../test/renderApp';
-import { advanceTime, pressButton } from '../../../test/screenActions';
-import {
-  advanceDeviceClock,
-  buildSyncedRun,
-  silenceErrorLog,
-} from '../../../test/sync/syncSessions';
+import { silenceErrorLog } from '../../../test/support/errorLog';
+import { advanceTime, pressButton } from '../../../test/support/screenActions';
+import { buildSyncedRun } from '../../../test/support/syncFixtures';
+import { CACHE_SAVE_DELAY_MS, renderSyncedApp, restartApp } from '../../../test/support/testApp';
+import { advanceDeviceClock } from '../../../test/support/testEnvironment';
 
 silenceErrorLog();
 
@@ -59,7 +57,7 @@ it.each([
 it('leaves the cached Home for the next launch after a failed refetch', async () => {
   const app = await renderSyncedApp();
   await syncDuringOutage(app.api, { status: 502 });
-  await advanceTime(2000);
+  await advanceTime(CACHE_SAVE_DELAY_MS);
 
   restartApp(app);
 

@@ -1,14 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../dev/inMemoryApi/seedData';
+import { listStoredRunIds } from '../../../test/support/apiRequests';
+import { silenceErrorLog } from '../../../test/support/errorLog';
 import {
   buildWorkout,
   createHealthKitStore,
   LOCKED_PHONE_ERROR,
-} from '../../../test/health/fakeHealthKit';
-import { renderSyncedApp } from '../../../test/renderApp';
-import { advanceTime, pressButton } from '../../../test/screenActions';
-import { buildSyncedRun, listStoredRunIds, silenceErrorLog } from '../../../test/sync/syncSessions';
-import { createTestEnvironment } from '../../../test/testEnvironment';
+} from '../../../test/support/fakeHealthKit';
+import { advanceTime, pressButton } from '../../../test/support/screenActions';
+import { buildSyncedRun } from '../../../test/support/syncFixtures';
+import { renderSyncedApp } from '../../../test/support/testApp';
+import { createTestEnvironment } from '../../../test/support/testEnvironment';
 
 const CARD_TITLE_PATTERN = /Runs can't be counted|We can't see any workouts/;
 

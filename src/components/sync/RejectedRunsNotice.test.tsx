@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { renderSyncedApp, restartApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/screenActions';
-import { buildSyncedRun, rejectUploadsOf } from '../../../test/sync/syncSessions';
-import { createTestEnvironment } from '../../../test/testEnvironment';
+import { rejectUploadsOf } from '../../../test/support/apiRequests';
+import { pressButton } from '../../../test/support/screenActions';
+import { buildSyncedRun } from '../../../test/support/syncFixtures';
+import { renderSyncedApp, restartApp } from '../../../test/support/testApp';
+import { createTestEnvironment } from '../../../test/support/testEnvironment';
 
 function renderAppWithRejection(code) {
   const environment = createTestEnvironment({ deviceState: { workouts: [buildSyncedRun()] } });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { useRunSync } from '../../hooks/syncHooks';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { spacing } from '../../theme';
 import { logError } from '../../utils/logError';
 import { Button } from '../common/Button';

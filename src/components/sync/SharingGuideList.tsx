@@ -1,8 +1,8 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAdapters } from '../../hooks/appContexts';
-import { useHealthStoreName } from '../../hooks/useHealthStoreName';
+import { useAdapters } from '../../hooks/contextHooks';
+import { useHealthStoreName } from '../../hooks/healthHooks';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

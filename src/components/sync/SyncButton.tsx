@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccessProblem, useManualSync, useRunSync } from '../../hooks/syncHooks';
+import { useAccessProblem } from '../../hooks/healthHooks';
+import { useManualSync, useRunSync } from '../../hooks/syncHooks';
 import { spacing, type ColorName } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccessProblem, useManualSync, useRunSync } from '../../hooks/syncHooks';
-import { useHealthStoreName } from '../../hooks/useHealthStoreName';
+import { useAccessProblem, useHealthStoreName } from '../../hooks/healthHooks';
+import { useManualSync, useRunSync } from '../../hooks/syncHooks';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { HealthReadError } from '../../services/sync/healthStoreRead';
 import { spacing, type ColorName } from '../../theme';

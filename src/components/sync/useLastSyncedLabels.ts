@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useClockSelector } from '../../hooks/clockHooks';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { useRunSync } from '../../hooks/syncHooks';
-import { useClockSelector } from '../../hooks/useClockSelector';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
 
 /** Both are "7:42 PM" for today. */
 interface LastSyncedLabels {

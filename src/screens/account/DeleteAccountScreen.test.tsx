@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
-import { renderApp } from '../../../test/renderApp';
-import { openTab, pressButton, typeText } from '../../../test/screenActions';
+import { openTab, pressButton, typeText } from '../../../test/support/screenActions';
+import { renderApp } from '../../../test/support/testApp';
 
 async function renderDeleteAccount(confirmation) {
   const environment = renderApp();

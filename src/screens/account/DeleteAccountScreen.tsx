@@ -10,8 +10,8 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { useDeleteAccountMutation } from '../../hooks/accountHooks';
+import { useHealthStoreName } from '../../hooks/healthHooks';
 import { useManageMembership } from '../../hooks/membershipHooks';
-import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { getErrorMessage } from '../../i18n/errorMessages';
 
 const CONSEQUENCES = [

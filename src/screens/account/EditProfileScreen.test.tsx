@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '../../../test/renderApp';
-import { openTab, pressButton, typeText } from '../../../test/screenActions';
+import { openTab, pressButton, typeText } from '../../../test/support/screenActions';
+import { renderApp } from '../../../test/support/testApp';
 
 async function renderEditProfile() {
   const environment = renderApp();

@@ -7,7 +7,7 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { useUser } from '../../hooks/accountHooks';
-import { useProfileForm } from '../../hooks/useProfileForm';
+import { useProfileForm } from '../../hooks/profileHooks';
 import type { RouteProps } from '../../navigation/routeParams';
 import { playSuccessHaptic } from '../../utils/haptics';
 

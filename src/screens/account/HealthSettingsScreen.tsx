@@ -9,9 +9,9 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { ReconnectCard } from '../../components/sync/ReconnectCard';
 import { useUser } from '../../hooks/accountHooks';
-import { useAccessProblem, useRunSync } from '../../hooks/syncHooks';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
-import { useHealthStoreName } from '../../hooks/useHealthStoreName';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
+import { useAccessProblem, useHealthStoreName } from '../../hooks/healthHooks';
+import { useRunSync } from '../../hooks/syncHooks';
 
 function ConnectionStatus(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildUser } from '../../../dev/inMemoryApi/seedData';
-import { renderApp } from '../../../test/renderApp';
-import { openTab, pressButton } from '../../../test/screenActions';
-import { createTestEnvironment } from '../../../test/testEnvironment';
+import { openTab, pressButton } from '../../../test/support/screenActions';
+import { renderApp } from '../../../test/support/testApp';
+import { createTestEnvironment } from '../../../test/support/testEnvironment';
 
 async function renderParticipation(user = buildUser()) {
   const environment = renderApp(createTestEnvironment({ apiState: { user } }));

@@ -10,7 +10,7 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { useParticipationMutation, useUser, useUserQuery } from '../../hooks/accountHooks';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { playSuccessHaptic } from '../../utils/haptics';
 

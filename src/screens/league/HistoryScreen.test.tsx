@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { buildHistoryWeek } from '../../../dev/inMemoryApi/seedData';
+import { advanceTime, openTab, pressButton } from '../../../test/support/screenActions';
 import {
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
   renderHome,
-} from '../../../test/renderApp';
-import { advanceTime, openTab, pressButton } from '../../../test/screenActions';
+} from '../../../test/support/testApp';
 
 async function renderHistory(historyWeeks) {
   const app = await renderHome();

@@ -8,7 +8,7 @@ import { SkeletonCard } from '../../components/skeleton/SkeletonCard';
 import { SkeletonGroup } from '../../components/skeleton/SkeletonGroup';
 import { SkeletonRows } from '../../components/skeleton/SkeletonRows';
 import { useHistoryQuery } from '../../hooks/leagueHooks';
-import { useRefetchOnScreenFocus } from '../../hooks/useRefetchOnScreenFocus';
+import { useRefetchOnScreenFocus } from '../../hooks/lifecycleHooks';
 import { queryKeys } from '../../services/queryCache';
 
 function HistorySkeleton(): ReactElement {

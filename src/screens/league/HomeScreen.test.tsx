@@ -2,17 +2,17 @@ import { act, screen } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { RefreshControl } from 'react-native';
 import { buildHome } from '../../../dev/inMemoryApi/seedData';
+import { advanceTime, pressButton } from '../../../test/support/screenActions';
 import {
+  CACHE_SAVE_DELAY_MS,
   renderApp,
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
   renderHome,
-} from '../../../test/renderApp';
-import { advanceTime, pressButton } from '../../../test/screenActions';
+} from '../../../test/support/testApp';
 
 const STATUS = 'Close the gap: team trails by 2.7';
 const IN_TWO_MINUTES = '2027-01-08T17:02:00Z';
-const CACHE_SAVE_DELAY_MS = 2000;
 
 const WAITING_HOME = {
   status: { kind: 'waitingForTeam', pointDifference: null },

@@ -10,7 +10,7 @@ import { ReconnectCard } from '../../components/sync/ReconnectCard';
 import { SyncButton } from '../../components/sync/SyncButton';
 import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
 import { useHomeQuery } from '../../hooks/leagueHooks';
-import { useRefetchOnScreenFocus } from '../../hooks/useRefetchOnScreenFocus';
+import { useRefetchOnScreenFocus } from '../../hooks/lifecycleHooks';
 import { queryKeys } from '../../services/queryCache';
 
 function HomeSkeleton(): ReactElement {

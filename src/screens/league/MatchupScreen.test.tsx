@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildMatchup, buildSlot } from '../../../dev/inMemoryApi/seedData';
+import { pressButton } from '../../../test/support/screenActions';
 import {
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
   renderHome,
-} from '../../../test/renderApp';
-import { pressButton } from '../../../test/screenActions';
+} from '../../../test/support/testApp';
 
 async function renderMatchup(overrides = {}) {
   const app = await renderHome();

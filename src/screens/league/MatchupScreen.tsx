@@ -9,8 +9,8 @@ import { SkeletonCard } from '../../components/skeleton/SkeletonCard';
 import { SkeletonGroup } from '../../components/skeleton/SkeletonGroup';
 import { SkeletonRows } from '../../components/skeleton/SkeletonRows';
 import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { useMatchupQuery } from '../../hooks/leagueHooks';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
 import type { RouteProps } from '../../navigation/routeParams';
 import { hasErrorCode } from '../../services/api/requestError';
 

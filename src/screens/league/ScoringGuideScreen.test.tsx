@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { openTab, pressButton } from '../../../test/support/screenActions';
 import {
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
   renderHome,
-} from '../../../test/renderApp';
-import { openTab, pressButton } from '../../../test/screenActions';
+} from '../../../test/support/testApp';
 
 async function openScoringGuide() {
   await pressButton(/^How scoring works/);

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildNewUser, SEED_NOW } from '../../../dev/inMemoryApi/seedData';
-import { renderApp, restartApp } from '../../../test/renderApp';
-import { emitAppState, pressButton } from '../../../test/screenActions';
-import { createTestEnvironment } from '../../../test/testEnvironment';
+import { emitAppState, pressButton } from '../../../test/support/screenActions';
+import { renderApp, restartApp } from '../../../test/support/testApp';
+import { createTestEnvironment } from '../../../test/support/testEnvironment';
 
 const STORE_NAME = Platform.OS === 'ios' ? 'Apple Health' : 'Health Connect';
 

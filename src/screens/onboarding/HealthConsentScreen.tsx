@@ -8,9 +8,8 @@ import { SignOutButton } from '../../components/account/SignOutButton';
 import { Button } from '../../components/common/Button';
 import { HealthAccessBlocked } from '../../components/onboarding/HealthAccessBlocked';
 import { OnboardingScreen } from '../../components/onboarding/OnboardingScreen';
+import { useHealthStoreName, type AccessProblem } from '../../hooks/healthHooks';
 import { usePreferencesMutation } from '../../hooks/preferenceHooks';
-import type { AccessProblem } from '../../hooks/syncHooks';
-import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 
 export function HealthConsentScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,10 +4,9 @@ import {
   failEntitlementRequests,
   findMemberTab,
   listEntitlementRequests,
-  pressEnabledButton,
-} from '../../../test/membershipScreen';
-import { renderApp, restartApp } from '../../../test/renderApp';
-import { advanceTime, pressButton } from '../../../test/screenActions';
+} from '../../../test/support/membershipFixtures';
+import { advanceTime, pressButton, pressEnabledButton } from '../../../test/support/screenActions';
+import { renderApp, restartApp } from '../../../test/support/testApp';
 
 const renderMembership = (options) => renderApp(createNonMemberEnvironment(options));
 const getButton = (name) => screen.getByRole('button', { name });

@@ -9,9 +9,9 @@ import { OfferPlaceholder } from '../../components/membership/OfferPlaceholder';
 import { PurchaseActions } from '../../components/membership/PurchaseActions';
 import { OnboardingScreen } from '../../components/onboarding/OnboardingScreen';
 import { useUser } from '../../hooks/accountHooks';
+import { useIsConnected } from '../../hooks/deviceHooks';
+import { useHealthStoreName } from '../../hooks/healthHooks';
 import { useOfferQuery } from '../../hooks/membershipHooks';
-import { useHealthStoreName } from '../../hooks/useHealthStoreName';
-import { useIsConnected } from '../../hooks/useIsConnected';
 
 const STEP_NUMBER = 3;
 

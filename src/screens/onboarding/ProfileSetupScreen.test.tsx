@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildNewUser } from '../../../dev/inMemoryApi/seedData';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton, typeText } from '../../../test/screenActions';
-import { createTestEnvironment } from '../../../test/testEnvironment';
+import { pressButton, typeText } from '../../../test/support/screenActions';
+import { renderApp } from '../../../test/support/testApp';
+import { createTestEnvironment } from '../../../test/support/testEnvironment';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),

@@ -6,7 +6,7 @@ import { ProfileSaveButton } from '../../components/account/ProfileSaveButton';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { OnboardingScreen } from '../../components/onboarding/OnboardingScreen';
 import { useUser } from '../../hooks/accountHooks';
-import { useProfileForm } from '../../hooks/useProfileForm';
+import { useProfileForm } from '../../hooks/profileHooks';
 
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();

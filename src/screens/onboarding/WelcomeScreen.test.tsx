@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/screenActions';
-import { createTestEnvironment } from '../../../test/testEnvironment';
+import { pressButton } from '../../../test/support/screenActions';
+import { renderApp } from '../../../test/support/testApp';
+import { createTestEnvironment } from '../../../test/support/testEnvironment';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
 

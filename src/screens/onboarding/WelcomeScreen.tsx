@@ -11,7 +11,7 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SignInButton } from '../../components/onboarding/SignInButton';
 import { WelcomePitch } from '../../components/onboarding/WelcomePitch';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignIn } from '../../hooks/signInHooks';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { spacing } from '../../theme';
 

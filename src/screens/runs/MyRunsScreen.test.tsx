@@ -2,25 +2,21 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl, ScrollView, SectionList } from 'react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildRun, buildUser } from '../../../dev/inMemoryApi/seedData';
+import { listRequestBodies, rejectUploadsOf } from '../../../test/support/apiRequests';
+import {
+  buildExcludedRun,
+  buildRunWithoutDistance,
+  renderMyRuns,
+  restartOfflineOnMyRuns,
+  RUN_ROW_LABEL,
+} from '../../../test/support/runFixtures';
+import { advanceTime, goOffline, openTab, pressButton } from '../../../test/support/screenActions';
+import { buildSyncedRun } from '../../../test/support/syncFixtures';
 import {
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
   restartApp,
-} from '../../../test/renderApp';
-import {
-  buildExcludedRun,
-  buildRunWithoutDistance,
-  goOffline,
-  renderMyRuns,
-  restartOfflineOnMyRuns,
-  RUN_ROW_LABEL,
-} from '../../../test/runScreens';
-import { advanceTime, openTab, pressButton } from '../../../test/screenActions';
-import {
-  buildSyncedRun,
-  listRequestBodies,
-  rejectUploadsOf,
-} from '../../../test/sync/syncSessions';
+} from '../../../test/support/testApp';
 
 const PAGE_SIZE = 20;
 

@@ -8,9 +8,9 @@ import { SyncHelpLink } from '../../components/runs/SyncHelpLink';
 import { SkeletonGroup } from '../../components/skeleton/SkeletonGroup';
 import { SkeletonRows } from '../../components/skeleton/SkeletonRows';
 import { SyncButton } from '../../components/sync/SyncButton';
+import { useHealthStoreName } from '../../hooks/healthHooks';
+import { useRefetchOnScreenFocus } from '../../hooks/lifecycleHooks';
 import { useRunsQuery } from '../../hooks/runHooks';
-import { useHealthStoreName } from '../../hooks/useHealthStoreName';
-import { useRefetchOnScreenFocus } from '../../hooks/useRefetchOnScreenFocus';
 import { queryKeys } from '../../services/queryCache';
 
 function MyRunsSkeleton(): ReactElement {

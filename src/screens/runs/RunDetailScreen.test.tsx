@@ -1,17 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildRun, buildUser } from '../../../dev/inMemoryApi/seedData';
-import { renderAppWithFailingRoute, renderAppWithPendingRoute } from '../../../test/renderApp';
+import { silenceErrorLog } from '../../../test/support/errorLog';
 import {
   buildExcludedRun,
   buildRunWithoutDistance,
-  goOffline,
   renderMyRuns,
   restartOfflineOnMyRuns,
   RUN_ROW_LABEL,
-} from '../../../test/runScreens';
-import { advanceTime, openTab, pressButton } from '../../../test/screenActions';
-import { silenceErrorLog } from '../../../test/sync/syncSessions';
+} from '../../../test/support/runFixtures';
+import { advanceTime, goOffline, openTab, pressButton } from '../../../test/support/screenActions';
+import {
+  renderAppWithFailingRoute,
+  renderAppWithPendingRoute,
+} from '../../../test/support/testApp';
 
 const ARITHMETIC = 'Distance 31.0 + pace 111.1 = 142.1';
 const HOME_BEST_RUN_LABEL = '3.10 mi at 9:00/mi';

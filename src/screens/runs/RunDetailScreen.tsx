@@ -9,8 +9,8 @@ import { RunStatusCard } from '../../components/runs/RunStatusCard';
 import { RunSummary } from '../../components/runs/RunSummary';
 import { SkeletonCard } from '../../components/skeleton/SkeletonCard';
 import { SkeletonGroup } from '../../components/skeleton/SkeletonGroup';
+import { useDateFormatters } from '../../hooks/dateFormatHooks';
 import { useRunQuery } from '../../hooks/runHooks';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
 import type { RouteProps } from '../../navigation/routeParams';
 
 function RunDetailSkeleton(): ReactElement {

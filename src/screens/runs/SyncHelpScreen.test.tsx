@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
-import { renderSyncedApp } from '../../../test/renderApp';
-import { openTab, pressButton } from '../../../test/screenActions';
 import {
-  buildSyncedRun,
   interceptNextUpload,
   listStoredRunIds,
   rejectUploadsOf,
-  silenceErrorLog,
-} from '../../../test/sync/syncSessions';
-import { createTestEnvironment } from '../../../test/testEnvironment';
+} from '../../../test/support/apiRequests';
+import { silenceErrorLog } from '../../../test/support/errorLog';
+import { openTab, pressButton } from '../../../test/support/screenActions';
+import { buildSyncedRun } from '../../../test/support/syncFixtures';
+import { renderSyncedApp } from '../../../test/support/testApp';
+import { createTestEnvironment } from '../../../test/support/testEnvironment';
 
 const STORE_NAME = Platform.OS === 'ios' ? 'Apple Health' : 'Health Connect';
 

@@ -1,5 +1,5 @@
 import { buildHome } from '../../../dev/inMemoryApi/seedData';
-import { createTestEnvironment } from '../../../test/testEnvironment';
+import { createTestEnvironment } from '../../../test/support/testEnvironment';
 import { createHttpClient } from '../api/httpClient';
 import { updatePreferences } from '../userPreferences';
 import { createUserStorage } from '../userStorage';

@@ -2,18 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
+import { listStoredRunIds } from '../../../test/support/apiRequests';
+import { silenceErrorLog } from '../../../test/support/errorLog';
 import {
   buildWorkout,
   createHealthKitStore,
   LOCKED_PHONE_ERROR,
-} from '../../../test/health/fakeHealthKit';
-import { renderApp, renderSyncedApp } from '../../../test/renderApp';
-import {
-  advanceDeviceClock,
-  listStoredRunIds,
-  silenceErrorLog,
-} from '../../../test/sync/syncSessions';
-import { createTestEnvironment } from '../../../test/testEnvironment';
+} from '../../../test/support/fakeHealthKit';
+import { renderApp, renderSyncedApp } from '../../../test/support/testApp';
+import { advanceDeviceClock, createTestEnvironment } from '../../../test/support/testEnvironment';
 import { refreshReminders } from '../reminders/reminderService';
 import { createSessionManager } from '../sessionManager';
 import { registerBackgroundSync } from './backgroundSync';

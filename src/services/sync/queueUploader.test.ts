@@ -1,14 +1,16 @@
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import {
-  buildSyncedRun,
-  buildSyncedRuns,
   interceptNextUpload,
-  launchSessionWithWorkouts,
   listStoredRunIds,
   listUploads,
   rejectUploadsOf,
-  silenceErrorLog,
-} from '../../../test/sync/syncSessions';
+} from '../../../test/support/apiRequests';
+import { silenceErrorLog } from '../../../test/support/errorLog';
+import {
+  buildSyncedRun,
+  buildSyncedRuns,
+  launchSessionWithWorkouts,
+} from '../../../test/support/syncFixtures';
 import { queryKeys } from '../queryCache';
 
 silenceErrorLog();

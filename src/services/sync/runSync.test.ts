@@ -1,14 +1,13 @@
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildUser } from '../../../dev/inMemoryApi/seedData';
 import {
-  buildSyncedRun,
   interceptNextUpload,
-  launchSessionWithWorkouts,
   listRequestBodies,
   listStoredRunIds,
   listUploads,
-  silenceErrorLog,
-} from '../../../test/sync/syncSessions';
+} from '../../../test/support/apiRequests';
+import { silenceErrorLog } from '../../../test/support/errorLog';
+import { buildSyncedRun, launchSessionWithWorkouts } from '../../../test/support/syncFixtures';
 
 const SERVER_ERROR = buildErrorResponse(500, 'internalError');
 

@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { interceptNextUpload, listStoredRunIds } from '../../../test/support/apiRequests';
+import { silenceErrorLog } from '../../../test/support/errorLog';
 import {
   buildSyncedRun,
   buildSyncedRuns,
-  interceptNextUpload,
   launchSessionWithWorkouts,
-  listStoredRunIds,
-  silenceErrorLog,
-} from '../../../test/sync/syncSessions';
+} from '../../../test/support/syncFixtures';
 import { INITIAL_SYNC_STATE, saveSyncState } from './syncState';
 
 silenceErrorLog();

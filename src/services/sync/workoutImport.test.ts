@@ -1,14 +1,16 @@
-import { buildRunRecords, createHealthConnectStore } from '../../../test/health/fakeHealthConnect';
 import {
-  advanceDeviceClock,
+  interceptNextUpload,
+  listStoredRunIds,
+  listUploads,
+} from '../../../test/support/apiRequests';
+import { silenceErrorLog } from '../../../test/support/errorLog';
+import { buildRunRecords, createHealthConnectStore } from '../../../test/support/fakeHealthConnect';
+import {
   buildSyncedRun,
   getInstantDaysAgo,
   launchSessionWithWorkouts,
-  listStoredRunIds,
-  listUploads,
-  silenceErrorLog,
-  interceptNextUpload,
-} from '../../../test/sync/syncSessions';
+} from '../../../test/support/syncFixtures';
+import { advanceDeviceClock } from '../../../test/support/testEnvironment';
 
 silenceErrorLog();
 

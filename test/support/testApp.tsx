@@ -1,10 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
-import { buildErrorResponse } from '../dev/inMemoryApi/inMemoryApi';
-import { buildHome, buildUser } from '../dev/inMemoryApi/seedData';
-import { App } from '../src/App';
-import { createSessionManager } from '../src/services/sessionManager';
+import { buildErrorResponse } from '../../dev/inMemoryApi/inMemoryApi';
+import { buildHome, buildUser } from '../../dev/inMemoryApi/seedData';
+import { App } from '../../src/App';
+import { createSessionManager } from '../../src/services/sessionManager';
 import { advanceTime } from './screenActions';
 import { createTestEnvironment } from './testEnvironment';
+
+/** Longer than the persister's throttle interval. */
+export const CACHE_SAVE_DELAY_MS = 2000;
 
 // Fake timers keep the app's long timers (cache expiry, sync retries) from outliving a test.
 beforeEach(() => jest.useFakeTimers());
@@ -25,7 +28,7 @@ export function restartApp(environment) {
 export async function renderSyncedApp(environment = createTestEnvironment()) {
   const app = renderApp(environment);
   await screen.findByText('761.1');
-  await advanceTime(2000);
+  await advanceTime(CACHE_SAVE_DELAY_MS);
   return app;
 }
 

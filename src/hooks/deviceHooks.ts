@@ -1,5 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useAdapters } from './appContexts';
+import { useWindowDimensions } from 'react-native';
+import { useAdapters } from './contextHooks';
+
+const MIN_REGULAR_WIDTH = 360;
 
 /** The phone's connectivity. Unlike the offline banner, it ignores failed requests. */
 export function useIsConnected(): boolean {
@@ -7,4 +10,10 @@ export function useIsConnected(): boolean {
   const [isConnected, setIsConnected] = useState(true);
   useEffect(() => connectivity.subscribe(setIsConnected), [connectivity]);
   return isConnected;
+}
+
+/** True on a small phone, and on any phone whose text size leaves as little room. */
+export function useIsNarrowLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
 }

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { useAdapters } from './appContexts';
+import { useAdapters } from './contextHooks';
 
 const POLL_INTERVAL_MS = 10_000;
 
@@ -14,4 +14,8 @@ export function useClockSelector<Value extends string | boolean>(
 ): Value {
   const { clock } = useAdapters();
   return useSyncExternalStore(subscribeToInterval, () => selectValue(clock.getNow()));
+}
+
+export function useHasPassed(instant: string): boolean {
+  return useClockSelector((now) => now >= new Date(instant));
 }

@@ -1,7 +1,6 @@
-import { act } from '@testing-library/react-native';
-import { buildRun } from '../dev/inMemoryApi/seedData';
-import { renderApp, restartApp } from './renderApp';
+import { buildRun } from '../../dev/inMemoryApi/seedData';
 import { advanceTime, openTab } from './screenActions';
+import { renderApp, restartApp } from './testApp';
 import { createTestEnvironment } from './testEnvironment';
 
 /** Matches the screen-reader label of every row of My Runs. */
@@ -27,10 +26,6 @@ export async function renderMyRuns(apiState = {}) {
   const app = renderApp(createTestEnvironment({ apiState }));
   await openTab('My Runs');
   return app;
-}
-
-export async function goOffline({ device }) {
-  await act(async () => device.setState({ isOffline: true }));
 }
 
 export async function restartOfflineOnMyRuns(app) {

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { buildErrorResponse } from '../dev/inMemoryApi/inMemoryApi';
-import { buildUser } from '../dev/inMemoryApi/seedData';
+import { screen } from '@testing-library/react-native';
+import { buildErrorResponse } from '../../dev/inMemoryApi/inMemoryApi';
+import { buildUser } from '../../dev/inMemoryApi/seedData';
+import { listRequestBodies } from './apiRequests';
 import { createTestEnvironment } from './testEnvironment';
 
 const ENTITLEMENT_ROUTE = 'PUT /me/entitlement';
@@ -24,11 +25,7 @@ export function failEntitlementRequests({ api }, status = 503, code = 'serviceUn
 }
 
 export function listEntitlementRequests({ api }) {
-  return api.requests.filter(({ route }) => route === ENTITLEMENT_ROUTE).map(({ body }) => body);
-}
-
-export async function pressEnabledButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  return listRequestBodies(api, ENTITLEMENT_ROUTE);
 }
 
 export function findMemberTab() {

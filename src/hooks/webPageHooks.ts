@@ -1,6 +1,6 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { logError } from '../utils/logError';
-import { useAdapters } from './appContexts';
+import { useAdapters } from './contextHooks';
 
 export type WebPageName = 'privacy' | 'terms' | 'support';
 

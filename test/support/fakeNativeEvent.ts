@@ -1,5 +1,5 @@
 /** The event API of a native module that has one event. */
-export function createNativeEventMock() {
+export function createFakeNativeEvent() {
   const listeners = new Set();
   return {
     listeners,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { AuthProvider } from '../types/api';
-import { useSessionManager } from './appContexts';
+import { useSessionManager } from './contextHooks';
 
 interface SignInState {
   /** Never rejects: an error is reported in `failure`. */

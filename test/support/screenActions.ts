@@ -6,6 +6,10 @@ export async function pressButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
+export async function pressEnabledButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
 export async function typeText(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
@@ -27,4 +31,8 @@ export async function emitAppState(appState) {
       eventName === 'change' && results[index].value.remove.mock.calls.length === 0,
   );
   await act(async () => activeCalls.forEach(([, listener]) => listener(appState)));
+}
+
+export async function goOffline({ device }) {
+  await act(async () => device.setState({ isOffline: true }));
 }

@@ -10,9 +10,9 @@ import {
 import { createSession } from '../../src/services/api/authApi';
 import { createHttpClient } from '../../src/services/api/httpClient';
 import { fetchRunPage } from '../../src/services/api/runsApi';
-import { startDevServer } from '../devServerProcess';
-import { launchSession } from '../sync/syncSessions';
-import { createTestEnvironment } from '../testEnvironment';
+import { startDevServer } from './devServerProcess';
+import { launchSession } from './syncFixtures';
+import { createTestEnvironment } from './testEnvironment';
 
 let devServer;
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 /** Starts the dev server on a free loopback port, with its own database, which `stop` drops. */
 export async function startDevServer() {
   const serverProcess = fork('dev/temporaryServer.ts', {
-    cwd: path.join(__dirname, '../server'),
+    cwd: path.join(__dirname, '../../server'),
     execArgv: ['--import', 'tsx'],
     // The demo runners live in the server process's time zone.
     env: { ...process.env, TZ: 'America/New_York' },

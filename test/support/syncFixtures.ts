@@ -1,6 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { SEED_NOW } from '../../dev/inMemoryApi/seedData';
 import { createSessionManager } from '../../src/services/sessionManager';
-import { createTestEnvironment } from '../testEnvironment';
+import { createTestEnvironment } from './testEnvironment';
 
 const openSessions = [];
 
@@ -11,13 +12,8 @@ afterEach(() => {
   }
 });
 
-/** Suppresses `logError` output in a test file that injects failures. */
-export function silenceErrorLog() {
-  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
-}
-
 export function getInstantDaysAgo(dayCount) {
-  return new Date(Date.parse(SEED_NOW) - dayCount * 86_400_000).toISOString();
+  return new Date(Date.parse(SEED_NOW) - dayCount * millisecondsInDay).toISOString();
 }
 
 export function buildSyncedRun({ startAt = getInstantDaysAgo(2), ...overrides } = {}) {
@@ -59,37 +55,4 @@ export async function launchSession(adapters) {
 export async function launchSessionWithWorkouts(workouts, apiState = {}) {
   const environment = createTestEnvironment({ apiState, deviceState: { workouts } });
   return { ...environment, ...(await launchSession(environment.adapters)) };
-}
-
-export function advanceDeviceClock(device, dayCount) {
-  device.setState(({ clockOffsetMs }) => ({
-    clockOffsetMs: clockOffsetMs + dayCount * 86_400_000,
-  }));
-}
-
-export function listRequestBodies(api, route) {
-  return api.requests.filter((request) => request.route === route).map(({ body }) => body);
-}
-
-export function listUploads(api) {
-  return listRequestBodies(api, 'POST /runs/sync');
-}
-
-export function listStoredRunIds(api) {
-  return [...api.state.syncedRunsById.keys()].sort();
-}
-
-/** Applies `interceptor` to the next upload only. */
-export function interceptNextUpload(api, interceptor) {
-  api.interceptors.set('POST /runs/sync', (handleRequest) => {
-    api.interceptors.delete('POST /runs/sync');
-    return interceptor(handleRequest);
-  });
-}
-
-export function rejectUploadsOf(api, id, code) {
-  api.interceptors.set('POST /runs/sync', () => ({
-    status: 200,
-    data: { rejectedRuns: [{ id, code }] },
-  }));
 }

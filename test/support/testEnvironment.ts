@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createStore } from 'zustand';
-import { createFakeAdapters } from '../dev/fakes/fakeAdapters';
-import { INITIAL_DEVICE_STATE } from '../dev/fakes/fakeDevice';
-import { createInMemoryApi } from '../dev/inMemoryApi/inMemoryApi';
-import { SEED_NOW } from '../dev/inMemoryApi/seedData';
+import { createFakeAdapters } from '../../dev/fakes/fakeAdapters';
+import { INITIAL_DEVICE_STATE } from '../../dev/fakes/fakeDevice';
+import { createInMemoryApi } from '../../dev/inMemoryApi/inMemoryApi';
+import { SEED_NOW } from '../../dev/inMemoryApi/seedData';
 
 /** A fake phone at SEED_NOW that holds a session of the in-memory API's user. */
 export function createTestEnvironment({ apiState = {}, deviceState = {} } = {}) {
@@ -18,4 +19,10 @@ export function createTestEnvironment({ apiState = {}, deviceState = {} } = {}) 
     httpAdapter: api.httpAdapter,
   });
   return { api, device, adapters };
+}
+
+export function advanceDeviceClock(device, dayCount) {
+  device.setState(({ clockOffsetMs }) => ({
+    clockOffsetMs: clockOffsetMs + dayCount * millisecondsInDay,
+  }));
 }
