@@ -18,8 +18,8 @@ export function usePreferencesQuery(): UseQueryResult<UserPreferences> {
   return useQuery({
     queryKey: PREFERENCES_QUERY_KEY,
     queryFn: () => readPreferences(storage),
-    // The query cache is saved with a delay, so after a restart its copy can be the older one.
-    staleTime: 0,
+    // Only usePreferencesMutation changes the stored value, and it updates this query.
+    staleTime: Infinity,
   });
 }
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildHome } from '../../dev/inMemoryApi/seedData';
 import { emitAppState, openTab, pressButton } from '../../test/support/screenActions';
-import { renderApp, restartApp } from '../../test/support/testApp';
+import { renderApp, renderSyncedApp, restartApp } from '../../test/support/testApp';
 import { createTestEnvironment } from '../../test/support/testEnvironment';
 
 const OFFER_TITLE = 'Never miss a week';
@@ -47,7 +47,7 @@ describe('the offer on Home', () => {
   });
 
   it('stays declined after a restart', async () => {
-    const environment = renderApp();
+    const environment = await renderSyncedApp();
     await pressButton('No thanks');
     await waitFor(() => expect(screen.queryByText(OFFER_TITLE)).toBeNull());
 

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { matchQuery, QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { millisecondsInDay } from 'date-fns/constants';
 import { hasErrorCode } from './api/requestError';
@@ -57,14 +57,24 @@ function limitPageCount(data: unknown): unknown {
   };
 }
 
+/**
+ * Only server data is persisted, because a restored copy of local data can be older than its source.
+ * Unlike the default, this keeps the data of a query whose refetch failed.
+ */
+function shouldPersistQuery(query: Query): boolean {
+  const isServerQuery = [queryKeys.user, queryKeys.league].some((queryKey) =>
+    matchQuery({ queryKey }, query),
+  );
+  return isServerQuery && query.state.data !== undefined;
+}
+
 export function createPersistOptions(storage: UserStorage): PersistOptions {
   return {
     persister: createAsyncStoragePersister({ storage, key: 'queryCache' }),
     maxAge: CACHE_MAX_AGE_MS,
     buster: CACHE_FORMAT_VERSION,
     dehydrateOptions: {
-      // By default a failed refetch removes the query's data from the persisted cache.
-      shouldDehydrateQuery: (query) => query.state.data !== undefined,
+      shouldDehydrateQuery: shouldPersistQuery,
       serializeData: limitPageCount,
     },
   };

@@ -190,7 +190,7 @@ describe('loading', () => {
 describe('as time passes', () => {
   it('rerenders only the countdown on a tick', async () => {
     await renderHome({ runDeadlineAt: '2027-01-08T17:01:10Z' });
-    await screen.findByText(/^Synced/);
+    await advanceTime(CACHE_SAVE_DELAY_MS);
     // A rerendered element receives a new props object.
     const previousProps = new Set(screen.getAllByText(/./).map((element) => element.props));
 
