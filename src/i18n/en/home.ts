@@ -17,7 +17,8 @@ export const home = {
   },
   waiting: {
     title: 'Waiting for team',
-    message: 'The next team assignment is on {{date}}.',
+    message:
+      "Your next chance is {{date}}. If teams are full then, you'll join one by the first Monday of the following month.",
   },
   assigned: {
     title: 'Your team is ready',

@@ -91,12 +91,14 @@ describe('with a matchup', () => {
 });
 
 describe('without a team', () => {
-  it('states the date of the next team assignment', async () => {
+  it('states the earliest and the latest start on a team', async () => {
     await renderHome(WAITING_HOME);
 
     expect(screen.getByText('Waiting for team')).toBeOnTheScreen();
     expect(
-      screen.getByText('The next team assignment is on Monday, January 11.'),
+      screen.getByText(
+        "Your next chance is Monday, January 11. If teams are full then, you'll join one by the first Monday of the following month.",
+      ),
     ).toBeOnTheScreen();
   });
 
