@@ -1,5 +1,5 @@
 // Exports the production app for both platforms and checks each bundle's sources and size.
-// A source map omits JSON and asset files; ESLint's no-restricted-imports rejects those imports.
+// A source map omits JSON and asset files; metro.config.js makes the export fail on those.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
