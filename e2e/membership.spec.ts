@@ -26,7 +26,7 @@ test('acceptance 11: starting the trial sets the state trial and trialEndsAt two
 
   expect(await (await entitlementResponse).json()).toMatchObject({
     membershipState: 'trial',
-    // The server's clock has been running since START_TIME.
+    // The server's clock has been running since the fixture set it to 17:00.
     trialEndsAt: expect.stringMatching(/^2027-03-08T17:0/),
   });
   await openTab(page, 'You');

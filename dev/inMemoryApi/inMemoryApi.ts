@@ -3,7 +3,7 @@ import type { ErrorResponse, ServerErrorCode } from '../../src/types/api';
 import { ROUTE_HANDLERS, type ApiState, type RouteInput } from './routeHandlers';
 import { buildHistoryWeek, buildHome, buildMatchup, buildRun, buildUser } from './seedData';
 
-export interface ApiResponse {
+interface ApiResponse {
   status: number;
   data?: unknown;
   headers?: Record<string, string>;
@@ -12,7 +12,7 @@ export interface ApiResponse {
 /** Replaces a route's response. Calling `handleRequest` applies the route's normal behavior. */
 type Interceptor = (handleRequest: () => ApiResponse) => ApiResponse | Promise<ApiResponse>;
 
-export interface InMemoryApi {
+interface InMemoryApi {
   state: ApiState;
   /** Every request so far. `route` is a key of ROUTE_HANDLERS, such as "GET /runs/:id". */
   requests: { route: string; body: unknown }[];

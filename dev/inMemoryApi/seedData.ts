@@ -2,7 +2,7 @@
 import type { HistoryWeek, Home, Matchup, Run, Slot, User } from '../../src/types/api';
 
 export const SEED_NOW = '2027-01-08T17:00:00Z';
-export const SEED_WEEK_ID = '2027-01-04';
+const SEED_WEEK_ID = '2027-01-04';
 const CLOSES_AT = '2027-01-11T12:00:00Z';
 
 const TEAM = { id: '00000000-0000-4000-8000-0000000000a1', name: 'Harbor Hares', total: 761.1 };

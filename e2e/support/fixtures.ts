@@ -5,7 +5,7 @@ import { createServerClient } from './serverClient';
 const DEFAULT_API_ORIGIN = 'http://127.0.0.1:3000';
 
 /** Friday at noon in New York, in the week 2027-01-04. */
-export const START_TIME = '2027-01-08T17:00:00Z';
+const START_TIME = '2027-01-08T17:00:00Z';
 
 /** Each test opens the app, signed out, against a freshly seeded demo league at START_TIME. */
 export const test = baseTest.extend({

@@ -7,7 +7,7 @@ import type { IdentityProvider } from './identity/identityProvider';
 import type { ReminderScheduler } from './reminders/reminderScheduler';
 import type { TokenStorage } from './tokenStorage';
 
-/** Everything outside the app's own code. An entry point hands it in. */
+/** The app's external dependencies. An entry point injects them. */
 export interface Adapters {
   apiBaseUrl: string;
   httpAdapter: AxiosAdapter;

@@ -12,7 +12,7 @@ export function useIsConnected(): boolean {
   return isConnected;
 }
 
-/** True on a small phone, and on any phone whose text size leaves as little room. */
+/** True on a narrow window, and on a wider one with a large `fontScale`. */
 export function useIsNarrowLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;

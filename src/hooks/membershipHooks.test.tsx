@@ -5,7 +5,13 @@ import {
   findMemberTab,
   listEntitlementRequests,
 } from '../../test/support/membershipFixtures';
-import { advanceTime, emitAppState, pressEnabledButton } from '../../test/support/screenActions';
+import {
+  advanceTime,
+  emitAppState,
+  goOffline,
+  goOnline,
+  pressEnabledButton,
+} from '../../test/support/screenActions';
 import { renderApp } from '../../test/support/testApp';
 
 function buildPurchase(purchaseToken = 'trial:1', overrides = {}) {
@@ -129,9 +135,9 @@ describe('usePurchaseResubmission', () => {
 
   it('submits an unrecorded purchase on reconnection', async () => {
     const { device } = await renderWithUnrecordedPurchase();
-    act(() => device.setState({ isOffline: true }));
+    await goOffline(device);
 
-    act(() => device.setState({ isOffline: false }));
+    await goOnline(device);
 
     expect(await findMemberTab()).toBeOnTheScreen();
   });

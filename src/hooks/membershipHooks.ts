@@ -54,7 +54,7 @@ export function usePurchaseMutation(): PurchaseMutation {
   });
 }
 
-export function useManageMembership(): UseMutationResult<void, Error, void> {
+export function useManageMembershipMutation(): UseMutationResult<void, Error, void> {
   const { billing } = useAdapters();
   return useMutation({ mutationFn: () => billing.openManagement() });
 }

@@ -60,7 +60,7 @@ export function useReminderSettings(): ReminderSettings {
   };
 }
 
-/** Keeps the scheduled reminders in step with the cached user and Home data. */
+/** Reschedules the reminders whenever the cached user or Home data changes. */
 export function useReminderScheduling(): void {
   const { clock, reminderScheduler } = useAdapters();
   const { http } = useUserSession();

@@ -7,7 +7,13 @@ import {
   listStoredRunIds,
 } from '../../test/support/apiRequests';
 import { silenceErrorLog } from '../../test/support/errorLog';
-import { advanceTime, emitAppState, pressButton } from '../../test/support/screenActions';
+import {
+  advanceTime,
+  emitAppState,
+  goOffline,
+  goOnline,
+  pressButton,
+} from '../../test/support/screenActions';
 import { buildSyncedRun } from '../../test/support/syncFixtures';
 import { renderApp, renderSyncedApp, restartApp } from '../../test/support/testApp';
 import { createTestEnvironment } from '../../test/support/testEnvironment';
@@ -68,8 +74,8 @@ describe.each([
   [
     'a reconnection',
     async (device) => {
-      await act(async () => device.setState({ isOffline: true }));
-      await act(async () => device.setState({ isOffline: false }));
+      await goOffline(device);
+      await goOnline(device);
     },
   ],
   [

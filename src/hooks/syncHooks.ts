@@ -34,7 +34,7 @@ export function useRunSync(): RunSyncView {
   return { ...status, syncNow, dismissRejections };
 }
 
-/** A sync that the runner asked for. `isPending` ignores automatic syncs. */
+/** A user-initiated sync. `isPending` ignores automatic syncs. */
 export function useManualSync(): { startSync: () => void; isPending: boolean } {
   const { store, syncNow } = useUserSession().runSync;
   const [isPending, setIsPending] = useState(false);

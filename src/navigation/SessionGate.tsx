@@ -24,7 +24,7 @@ function UserLoader(): ReactElement | null {
       </HideSplashScreen>
     );
   }
-  // The splash screen covers reads from the phone's storage, but not a wait for the network.
+  // The splash screen stays visible during storage reads, but not during a network request.
   if (isRestoringCache || preferencesQuery.isPending) {
     return null;
   }
@@ -36,7 +36,7 @@ function UserLoader(): ReactElement | null {
   );
 }
 
-/** Draws nothing until the stored session and appearance are read, so no wrong screen flashes. */
+/** Renders nothing until the stored session and appearance are read, to avoid a flicker. */
 export function SessionGate(): ReactElement | null {
   const { store, restoreSession } = useSessionManager();
   const { status, userSession } = useStore(store);

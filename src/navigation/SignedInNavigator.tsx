@@ -45,7 +45,7 @@ function useNavigationTheme(): Theme {
   };
 }
 
-/** Stored state selects the screens, so onboarding resumes where it stopped. */
+/** `user` and `preferences` are persisted, so a restart resumes the same onboarding step. */
 function renderScreens(user: User, preferences: UserPreferences): ReactElement {
   if (user.displayName === null) {
     return preferences.hasCompletedHealthStep ? (
@@ -80,7 +80,7 @@ export function SignedInNavigator({ preferences }: SignedInNavigatorProps): Reac
     <NavigationContainer theme={useNavigationTheme()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {renderScreens(user, preferences)}
-        {/* The key closes this screen when the screens under it are replaced. */}
+        {/* navigationKey removes this route when a membership change replaces the others. */}
         <Stack.Screen
           name="DeleteAccount"
           component={DeleteAccountScreen}

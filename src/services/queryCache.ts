@@ -58,7 +58,7 @@ function limitPageCount(data: unknown): unknown {
 }
 
 /**
- * Only server data is persisted, because a restored copy of local data can be older than its source.
+ * Only server data is persisted: a restored copy of local data can be older than its source.
  * Unlike the default, this keeps the data of a query whose refetch failed.
  */
 function shouldPersistQuery(query: Query): boolean {

@@ -1,6 +1,6 @@
 import type { UserStorage } from './userStorage';
 
-/** Choices that concern this phone's permissions, so they are not stored with the account. */
+/** Stored on the device and not on the server, because they depend on the device's permissions. */
 export interface UserPreferences {
   hasCompletedHealthStep: boolean;
   reminderChoice: 'undecided' | 'enabled' | 'disabled';

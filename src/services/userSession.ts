@@ -14,7 +14,6 @@ import { createUserStorage, type UserStorage } from './userStorage';
 
 /** The services of one signed-in user. Nothing in it outlives the session or serves another user. */
 export interface UserSession {
-  userId: string;
   http: AxiosInstance;
   storage: UserStorage;
   queryClient: QueryClient;
@@ -46,7 +45,6 @@ export function createUserSession(
   });
   const runSync = createRunSync({ adapters, http, queryClient, storage });
   return {
-    userId,
     http,
     storage,
     queryClient,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-/** One user's part of the phone's storage. No other account can read it. */
+/** AsyncStorage under a key prefix for one user, so accounts share no items. */
 export interface UserStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;

@@ -77,8 +77,8 @@ export function findSupportedName({
 }
 
 /**
- * A name of `timeZone` that this phone can format in, because another phone may have saved it.
- * Undefined, which selects the phone's own zone in Intl, when there is none.
+ * Returns `timeZone` or an alias that Intl supports, because a newer device may have saved it.
+ * Returns undefined if there is none, for which Intl uses the device's time zone.
  */
 export function resolveTimeZone(timeZone: string): string | undefined {
   return findSupportedName({

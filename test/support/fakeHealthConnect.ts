@@ -16,7 +16,7 @@ jest.mock('react-native-health-connect', () => ({
 
 const library = jest.mocked(healthConnect);
 
-export const GARMIN_PACKAGE = 'com.garmin.android.apps.connectmobile';
+const GARMIN_PACKAGE = 'com.garmin.android.apps.connectmobile';
 export const STRAVA_PACKAGE = 'com.strava';
 
 export function buildNativeError(code, message) {

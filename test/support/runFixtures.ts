@@ -1,5 +1,5 @@
 import { buildRun } from '../../dev/inMemoryApi/seedData';
-import { advanceTime, openTab } from './screenActions';
+import { advanceTime, goOffline, openTab } from './screenActions';
 import { renderApp, restartApp } from './testApp';
 import { createTestEnvironment } from './testEnvironment';
 
@@ -30,7 +30,7 @@ export async function renderMyRuns(apiState = {}) {
 
 export async function restartOfflineOnMyRuns(app) {
   await advanceTime(CACHE_AGE_MS);
-  await goOffline(app);
+  await goOffline(app.device);
   restartApp(app);
   await openTab('My Runs');
 }

@@ -33,6 +33,10 @@ export async function emitAppState(appState) {
   await act(async () => activeCalls.forEach(([, listener]) => listener(appState)));
 }
 
-export async function goOffline({ device }) {
+export async function goOffline(device) {
   await act(async () => device.setState({ isOffline: true }));
+}
+
+export async function goOnline(device) {
+  await act(async () => device.setState({ isOffline: false }));
 }

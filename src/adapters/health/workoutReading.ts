@@ -6,7 +6,7 @@ const METERS_PER_MILE = 1609.344;
 
 export type Deletions = Pick<WorkoutReadResult, 'deletedWorkoutIds' | 'nextChangeToken'>;
 
-/** A workout's measurements need further reads, which resolve with 0 when there is none. */
+/** Distance and heart rate need separate queries. Each resolves with 0 if the value is absent. */
 export interface WorkoutDetails extends Omit<SyncedRun, 'distanceMi' | 'avgHeartRate'> {
   readDistanceMeters: () => Promise<number>;
   readAverageHeartRate: () => Promise<number>;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/accountHooks';
 import { useDateFormatters } from '../../hooks/dateFormatHooks';
-import { useManageMembership } from '../../hooks/membershipHooks';
+import { useManageMembershipMutation } from '../../hooks/membershipHooks';
 import { ErrorNotice } from '../common/ErrorNotice';
 import { SettingsRow } from '../common/SettingsRow';
 import { SettingsGroup } from './SettingsGroup';
@@ -11,7 +11,7 @@ export function MembershipSettings(): ReactElement {
   const { t } = useTranslation();
   const { membershipState, trialEndsAt } = useUser();
   const { formatLongDate } = useDateFormatters();
-  const manageMutation = useManageMembership();
+  const manageMutation = useManageMembershipMutation();
   const caption =
     membershipState === 'trial' && trialEndsAt !== null
       ? t('you.membership.trial', { date: formatLongDate(trialEndsAt) })

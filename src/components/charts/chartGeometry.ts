@@ -1,9 +1,9 @@
-/** About one runner's adjusted score. */
+/** The margin that fills half of the bar: about one runner's adjusted score. */
 const FULL_GAP_POINTS = 200;
 
 /**
  * The filled share, from 0 to 1, of the leader's half of the gap bar. The square root keeps a gap
- * of a few points visible on a bar that also has to fit a whole missing runner.
+ * of a few points visible on a scale that extends to FULL_GAP_POINTS.
  */
 export function calculateGapFraction(margin: number): number {
   return Math.min(1, Math.sqrt(Math.abs(margin) / FULL_GAP_POINTS));

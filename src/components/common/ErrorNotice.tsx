@@ -8,7 +8,7 @@ interface ErrorNoticeProps {
   children?: ReactNode;
 }
 
-/** A failed action, shown next to its control, announced to screen readers and felt as a haptic. */
+/** Shows a failed action's `message`, announces it to screen readers and plays the error haptic. */
 export function ErrorNotice({ message, children }: ErrorNoticeProps): ReactElement {
   useEffect(() => {
     playErrorHaptic();

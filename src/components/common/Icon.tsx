@@ -10,7 +10,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decorative: screen readers skip it, so the text or control around it carries the meaning. */
+/** Hidden from screen readers, so the adjacent text or the parent control needs the label. */
 export function Icon({ name, size = 20, color = 'textPrimary' }: IconProps): ReactElement {
   const palette = usePalette();
   return <Ionicons name={name} size={size} color={palette[color]} aria-hidden />;

@@ -7,7 +7,7 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Selects a query's loaded, failed or loading view. Cached data outranks a failed refetch. */
+/** Renders a query's data, error or skeleton. Cached data is shown even after a failed refetch. */
 export function QueryContent<Data>({
   query,
   skeleton,

@@ -1,5 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../test/support/screenActions';
+import { screen, waitFor } from '@testing-library/react-native';
+import { goOffline, pressButton } from '../../../test/support/screenActions';
 import { renderHome } from '../../../test/support/testApp';
 
 const TITLE = 'Recap: week of Dec 28';
@@ -96,7 +96,7 @@ it('disappears and is dismissed on the server', async () => {
 
 it('returns with an error when the dismissal fails', async () => {
   const { device } = await renderRecap();
-  act(() => device.setState({ isOffline: true }));
+  await goOffline(device);
 
   await pressButton('Dismiss recap');
 

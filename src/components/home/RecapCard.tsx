@@ -79,7 +79,7 @@ export function RecapCard({ recap }: RecapCardProps): ReactElement | null {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   rowText: { flex: 1 },
-  // The touch target extends into the card's padding, so that it does not heighten the header.
+  // The negative margin keeps the 44-point touch target from increasing the header's height.
   dismissButton: { margin: -spacing.md },
   result: { gap: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useManageMembership } from '../../hooks/membershipHooks';
+import { useManageMembershipMutation } from '../../hooks/membershipHooks';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { LegalLinks } from '../account/LegalLinks';
 import { SignOutButton } from '../account/SignOutButton';
@@ -17,7 +17,7 @@ interface AccountActionsProps {
 export function AccountActions({ canManageMembership }: AccountActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const manageMembership = useManageMembership();
+  const manageMutation = useManageMembershipMutation();
   return (
     <>
       {canManageMembership && (
@@ -25,10 +25,10 @@ export function AccountActions({ canManageMembership }: AccountActionsProps): Re
           label={t('you.membership.manage')}
           variant="tonal"
           isCompact
-          onPress={() => manageMembership.mutate()}
+          onPress={() => manageMutation.mutate()}
         />
       )}
-      {manageMembership.isError && <ErrorNotice message={t('you.membership.openFailed')} />}
+      {manageMutation.isError && <ErrorNotice message={t('you.membership.openFailed')} />}
       <View>
         <LegalLinks />
         <View style={styles.row}>

@@ -26,7 +26,7 @@ export function HealthAccessBlocked({
 }: HealthAccessBlockedProps): ReactElement {
   const { t } = useTranslation();
   const { healthReader } = useAdapters();
-  const store = useHealthStoreName();
+  const storeName = useHealthStoreName();
   const settingsMutation = useMutation({
     mutationFn: (access: HealthAccess) => healthReader.openSettings(access),
     onSuccess: checkAccess,
@@ -52,11 +52,11 @@ export function HealthAccessBlocked({
     <OnboardingScreen
       stepNumber={1}
       title={t('health.blockedTitle')}
-      paragraph={t('health.blockedParagraph', { storeName: store })}
+      paragraph={t('health.blockedParagraph', { storeName })}
       footer={
         <>
           <Button
-            label={t(`sync.reconnect.${problem}.action`, { store })}
+            label={t(`sync.reconnect.${problem}.action`, { storeName })}
             onPress={resolveProblem}
           />
           <Button label={t('health.continueWithoutRuns')} variant="tonal" onPress={onSkip} />
@@ -67,7 +67,7 @@ export function HealthAccessBlocked({
       <Notice
         tone="warning"
         icon="heart-dislike"
-        message={t(`sync.reconnect.${problem}.message`, { store })}
+        message={t(`sync.reconnect.${problem}.message`, { storeName })}
       />
       <Notice tone="neutral" icon="information-circle" message={t('health.canStillBrowse')} />
     </OnboardingScreen>

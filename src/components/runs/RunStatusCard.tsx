@@ -26,7 +26,7 @@ export function RunStatusCard({ run }: RunStatusCardProps): ReactElement {
   const { t } = useTranslation();
   const { units } = useUser();
   const { formatWeekdayTime } = useDateFormatters();
-  const store = useHealthStoreName();
+  const storeName = useHealthStoreName();
   const tag = getRunTag(run);
   const outcome = run.statusReason ?? tag;
   return (
@@ -37,7 +37,7 @@ export function RunStatusCard({ run }: RunStatusCardProps): ReactElement {
       </AppText>
       <AppText color="textSecondary">
         {t([`runs.outcomes.${outcome}.message`, `runs.outcomes.${tag}.message`], {
-          store,
+          storeName,
           minimumDistance: t(`scoring.minimumDistance.${units}`),
           fastestPace: formatPace(FASTEST_PACE_SEC_PER_MI, units),
           slowestPace: formatPace(SLOWEST_PACE_SEC_PER_MI, units),

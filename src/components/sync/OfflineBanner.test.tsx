@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/inMemoryApi/inMemoryApi';
 import { silenceErrorLog } from '../../../test/support/errorLog';
-import { advanceTime, pressButton } from '../../../test/support/screenActions';
+import { advanceTime, goOffline, pressButton } from '../../../test/support/screenActions';
 import { buildSyncedRun } from '../../../test/support/syncFixtures';
 import { CACHE_SAVE_DELAY_MS, renderSyncedApp, restartApp } from '../../../test/support/testApp';
 import { advanceDeviceClock } from '../../../test/support/testEnvironment';
@@ -16,14 +16,14 @@ async function syncDuringOutage(api, response) {
 it('appears when the phone loses its connection', async () => {
   const { device } = await renderSyncedApp();
 
-  await act(async () => device.setState({ isOffline: true }));
+  await goOffline(device);
 
   expect(screen.getByText('Offline, last synced 12:00 PM')).toBeOnTheScreen();
 });
 
 it('appears with the day and the cached Home on an offline start two days later', async () => {
   const app = await renderSyncedApp();
-  await act(async () => app.device.setState({ isOffline: true }));
+  await goOffline(app.device);
   advanceDeviceClock(app.device, 2);
 
   restartApp(app);

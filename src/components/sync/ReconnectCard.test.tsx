@@ -92,8 +92,11 @@ describe('after a query that a locked iPhone rejected', () => {
     await screen.findByText('Not synced');
   });
 
-  it('is absent, and Home keeps its data', () => {
+  it('is absent', () => {
     expect(screen.queryByText(CARD_TITLE_PATTERN)).toBeNull();
+  });
+
+  it("keeps Home's data", () => {
     expect(screen.getByText('761.1')).toBeOnTheScreen();
   });
 

@@ -23,10 +23,10 @@ export function ReconnectCard({ hasHelpLink = true }: ReconnectCardProps): React
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { healthReader } = useAdapters();
-  const store = useHealthStoreName();
+  const storeName = useHealthStoreName();
   const { syncNow } = useRunSync();
   const problem = useAccessProblem();
-  const reconnection = useMutation({
+  const reconnectMutation = useMutation({
     mutationFn: (access: HealthAccess): Promise<unknown> =>
       access === 'notRequested' ? healthReader.requestAccess() : healthReader.openSettings(access),
     onSuccess: () => void syncNow(),
@@ -40,20 +40,22 @@ export function ReconnectCard({ hasHelpLink = true }: ReconnectCardProps): React
       <View style={styles.header}>
         <IconDisc icon="heart-dislike" tone="warning" />
         <AppText variant="heading" role="heading" style={styles.title}>
-          {t(`sync.reconnect.${problem}.title`, { store })}
+          {t(`sync.reconnect.${problem}.title`, { storeName })}
         </AppText>
       </View>
-      <AppText color="textSecondary">{t(`sync.reconnect.${problem}.message`, { store })}</AppText>
-      {reconnection.isError && <ErrorNotice message={t('sync.reconnect.actionFailed')} />}
+      <AppText color="textSecondary">
+        {t(`sync.reconnect.${problem}.message`, { storeName })}
+      </AppText>
+      {reconnectMutation.isError && <ErrorNotice message={t('sync.reconnect.actionFailed')} />}
       <View style={hasHelpLink && styles.actionsWithLink}>
         <Button
-          label={t(`sync.reconnect.${problem}.action`, { store })}
+          label={t(`sync.reconnect.${problem}.action`, { storeName })}
           isCompact
-          isBusy={reconnection.isPending}
+          isBusy={reconnectMutation.isPending}
           onPress={() =>
             problem === 'noConsent'
               ? navigation.navigate('HealthSettings')
-              : reconnection.mutate(problem)
+              : reconnectMutation.mutate(problem)
           }
         />
         {hasHelpLink && (

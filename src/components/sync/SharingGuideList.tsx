@@ -15,13 +15,13 @@ import { Touchable } from '../common/Touchable';
 export function SharingGuideList(): ReactElement {
   const { t } = useTranslation();
   const { storeKind } = useAdapters().healthReader;
-  const store = useHealthStoreName();
+  const storeName = useHealthStoreName();
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const guides = t(`sync.help.guides.${storeKind}`, { returnObjects: true });
   return (
     <>
       <GroupLabel title={t('sync.help.guides.title')} />
-      <AppText color="textSecondary">{t('sync.help.guides.intro', { store })}</AppText>
+      <AppText color="textSecondary">{t('sync.help.guides.intro', { storeName })}</AppText>
       <Card variant="list">
         {guides.map(({ appName, steps }, index) => {
           const isExpanded = index === expandedIndex;

@@ -33,7 +33,7 @@ function StatusRow({ label, value, valueColor }: StatusRowProps): ReactElement {
 
 export function SyncStatusCard(): ReactElement {
   const { t } = useTranslation();
-  const store = useHealthStoreName();
+  const storeName = useHealthStoreName();
   const { healthAccess, syncError, unreadableWorkoutCount, unsentRunCount } = useRunSync();
   const accessProblem = useAccessProblem();
   const lastSynced = useLastSyncedLabels();
@@ -41,7 +41,7 @@ export function SyncStatusCard(): ReactElement {
 
   function getFailureMessage(): string | null {
     if (syncError instanceof HealthReadError) {
-      return t('sync.help.status.readFailed', { store });
+      return t('sync.help.status.readFailed', { storeName });
     }
     if (syncError) {
       return getErrorMessage(syncError);
@@ -56,7 +56,7 @@ export function SyncStatusCard(): ReactElement {
     <Card>
       <CardHeader icon="sync" title={t('sync.help.status.title')} />
       <StatusRow
-        label={store}
+        label={storeName}
         value={t(`sync.help.access.${accessProblem ?? healthAccess ?? 'unknown'}`)}
         valueColor={accessProblem ? 'warningText' : undefined}
       />

@@ -1,7 +1,7 @@
 import type { Run } from '../../types/api';
 
 /** A run's statusReason where it has one, and otherwise its status. */
-export type RunOutcome = 'best' | Run['status'] | NonNullable<Run['statusReason']>;
+type RunOutcome = 'best' | Run['status'] | NonNullable<Run['statusReason']>;
 
 export const runs = {
   thisWeek: 'This week',
@@ -9,7 +9,7 @@ export const runs = {
   empty: {
     title: 'No runs yet',
     message:
-      'Record a run with your usual app or watch. It shows up here once it reaches {{store}}.',
+      'Record a run with your usual app or watch. It shows up here once it reaches {{storeName}}.',
   },
   type: { outdoor: 'Outdoor', treadmill: 'Treadmill' },
   dayAndType: '{{day}} · {{type}}',
@@ -67,7 +67,7 @@ export const runs = {
     hidden: {
       title: 'You hid this run',
       message:
-        "It doesn't count for you or your team. It's still in {{store}}, and a hidden run can be counted again until its week closes.",
+        "It doesn't count for you or your team. It's still in {{storeName}}, and a hidden run can be counted again until its week closes.",
     },
     duplicate: {
       title: 'A copy of another run',
@@ -82,7 +82,7 @@ export const runs = {
     noDistance: {
       title: 'No distance recorded',
       message:
-        "We can't score a run without a distance. Let the app that recorded it share distance with {{store}}. If the distance arrives before the week closes, we'll score it.",
+        "We can't score a run without a distance. Let the app that recorded it share distance with {{storeName}}. If the distance arrives before the week closes, we'll score it.",
     },
     paceOutOfRange: {
       title: 'Pace outside the running range',

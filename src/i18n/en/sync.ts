@@ -17,40 +17,42 @@ export const sync = {
     actionFailed: "That didn't open. You can change this in your phone's settings.",
     noConsent: {
       title: "Runs can't be counted",
-      message: 'Relay Five needs your permission to read your runs from {{store}}.',
-      action: 'Connect {{store}}',
+      message: 'Relay Five needs your permission to read your runs from {{storeName}}.',
+      action: 'Connect {{storeName}}',
     },
     notRequested: {
       title: "Runs can't be counted",
-      message: "This phone hasn't been connected to {{store}} yet.",
-      action: 'Connect {{store}}',
+      message: "This phone hasn't been connected to {{storeName}} yet.",
+      action: 'Connect {{storeName}}',
     },
     denied: {
       title: "Runs can't be counted",
       message:
-        'Access to {{store}} is off. Allow Relay Five to read your workouts and distance, and your runs will catch up.',
+        'Access to {{storeName}} is off. Allow Relay Five to read your workouts and distance, and your runs will catch up.',
       action: 'Open settings',
     },
     partlyGranted: {
       title: "Runs can't be counted",
-      message: 'Scoring needs both Exercise and Distance. Allow both for Relay Five in {{store}}.',
+      message:
+        'Scoring needs both Exercise and Distance. Allow both for Relay Five in {{storeName}}.',
       action: 'Open settings',
     },
     noWorkoutsVisible: {
       title: "We can't see any workouts",
       message:
         'If you have recorded one, open Health, tap your picture, then Apps, then Relay Five, and turn on every category.',
-      action: 'Open {{store}}',
+      action: 'Open {{storeName}}',
     },
     updateRequired: {
-      title: '{{store}} needs an update',
+      title: '{{storeName}} needs an update',
       message: "Runs can't be counted until you install the latest version from Google Play.",
-      action: 'Update {{store}}',
+      action: 'Update {{storeName}}',
     },
     unavailable: {
-      title: "{{store}} isn't on this phone",
-      message: "Relay Five reads your runs from {{store}}, so they can't be counted without it.",
-      action: 'Get {{store}}',
+      title: "{{storeName}} isn't on this phone",
+      message:
+        "Relay Five reads your runs from {{storeName}}, so they can't be counted without it.",
+      action: 'Get {{storeName}}',
     },
   },
   rejected: {
@@ -79,7 +81,7 @@ export const sync = {
       lastSync: 'Last sync',
       neverSynced: 'Not yet',
       unsentRuns: 'Runs waiting to be sent',
-      readFailed: "We couldn't read {{store}} just now. We'll keep trying.",
+      readFailed: "We couldn't read {{storeName}} just now. We'll keep trying.",
       unreadable_one: "We couldn't read {{count}} workout. We'll keep trying.",
       unreadable_other: "We couldn't read {{count}} workouts. We'll keep trying.",
     },
@@ -98,7 +100,7 @@ export const sync = {
     guides: {
       title: 'Turn on sharing in your app',
       intro:
-        'We only see runs that are in {{store}}, saved as a run rather than a walk. Menus can differ between app versions.',
+        'We only see runs that are in {{storeName}}, saved as a run rather than a walk. Menus can differ between app versions.',
       appleHealth: [
         {
           appName: 'Apple Watch',

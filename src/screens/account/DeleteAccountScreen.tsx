@@ -11,10 +11,10 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { useDeleteAccountMutation } from '../../hooks/accountHooks';
 import { useHealthStoreName } from '../../hooks/healthHooks';
-import { useManageMembership } from '../../hooks/membershipHooks';
+import { useManageMembershipMutation } from '../../hooks/membershipHooks';
 import { getErrorMessage } from '../../i18n/errorMessages';
 
-const CONSEQUENCES = [
+const DELETION_EFFECTS = [
   { name: 'data', icon: 'trash' },
   { name: 'team', icon: 'people' },
   { name: 'health', icon: 'heart' },
@@ -23,7 +23,7 @@ const CONSEQUENCES = [
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const storeName = useHealthStoreName();
-  const manageMutation = useManageMembership();
+  const manageMutation = useManageMembershipMutation();
   const deleteMutation = useDeleteAccountMutation();
   const [confirmation, setConfirmation] = useState('');
   const expectedWord = t('you.deletion.confirmationWord');
@@ -47,7 +47,7 @@ export function DeleteAccountScreen(): ReactElement {
         </Notice>
         {manageMutation.isError && <ErrorNotice message={t('you.membership.openFailed')} />}
         <Card>
-          {CONSEQUENCES.map(({ name, icon }) => (
+          {DELETION_EFFECTS.map(({ name, icon }) => (
             <FeatureRow
               key={name}
               icon={icon}

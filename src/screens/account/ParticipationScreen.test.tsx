@@ -12,11 +12,16 @@ async function renderParticipation(user = buildUser()) {
   return environment;
 }
 
-it('states the effective date and that billing continues', async () => {
+it('states the effective date', async () => {
   await renderParticipation();
 
   expect(await screen.findByText('Starts Monday, January 11')).toBeOnTheScreen();
-  expect(screen.getByText('Billing continues')).toBeOnTheScreen();
+});
+
+it('states that billing continues', async () => {
+  await renderParticipation();
+
+  expect(await screen.findByText('Billing continues')).toBeOnTheScreen();
 });
 
 it('shows the later date when the server has opened a week since the last fetch', async () => {

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { buildHistoryWeek } from '../../../dev/inMemoryApi/seedData';
-import { advanceTime, openTab, pressButton } from '../../../test/support/screenActions';
+import { advanceTime, goOffline, openTab, pressButton } from '../../../test/support/screenActions';
 import {
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
@@ -168,7 +168,7 @@ describe('loading', () => {
   it('keeps the weeks under the offline banner', async () => {
     const { device } = await renderHistory(buildWeeks(1));
 
-    act(() => device.setState({ isOffline: true }));
+    await goOffline(device);
 
     expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
     expect(screen.getByText('vs Ridge Foxes')).toBeOnTheScreen();

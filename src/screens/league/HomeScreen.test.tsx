@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { RefreshControl } from 'react-native';
 import { buildHome } from '../../../dev/inMemoryApi/seedData';
-import { advanceTime, pressButton } from '../../../test/support/screenActions';
+import { advanceTime, goOffline, pressButton } from '../../../test/support/screenActions';
 import {
   CACHE_SAVE_DELAY_MS,
   renderApp,
@@ -118,10 +118,15 @@ describe('without a team', () => {
     expect(screen.getByText('No qualifying run yet')).toBeOnTheScreen();
   });
 
-  it('shows the best run and the baseline week', async () => {
-    await renderHome({ ...WAITING_HOME, baselineWeek: 1 });
+  it('shows the best run', async () => {
+    await renderHome(WAITING_HOME);
 
     expect(screen.getByLabelText('Raw score: 142.1')).toBeOnTheScreen();
+  });
+
+  it('marks the baseline week', async () => {
+    await renderHome({ ...WAITING_HOME, baselineWeek: 1 });
+
     expect(screen.getByText('Baseline week 1 of 3')).toBeOnTheScreen();
   });
 
@@ -227,7 +232,7 @@ describe('as time passes', () => {
 
   it('replaces the status with a notice when the week ends offline', async () => {
     const { device } = await renderHome({ runDeadlineAt: IN_TWO_MINUTES });
-    act(() => device.setState({ isOffline: true }));
+    await goOffline(device);
 
     await advanceTime(3 * millisecondsInMinute);
 

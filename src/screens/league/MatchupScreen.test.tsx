@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildMatchup, buildSlot } from '../../../dev/inMemoryApi/seedData';
-import { pressButton } from '../../../test/support/screenActions';
+import { goOffline, pressButton } from '../../../test/support/screenActions';
 import {
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
@@ -161,7 +161,7 @@ describe('reporting a name', () => {
   it('shows a failure in the dialog', async () => {
     const { device } = await renderMatchup();
     await openReportDialog(/^Kofi/);
-    act(() => device.setState({ isOffline: true }));
+    await goOffline(device);
 
     await pressButton('Report');
 
@@ -213,7 +213,7 @@ describe('loading', () => {
   it('keeps the rosters under the offline banner', async () => {
     const { device } = await renderMatchup();
 
-    act(() => device.setState({ isOffline: true }));
+    await goOffline(device);
 
     expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
     expect(screen.getByText('Kofi')).toBeOnTheScreen();

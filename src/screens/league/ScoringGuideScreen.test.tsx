@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { openTab, pressButton } from '../../../test/support/screenActions';
+import { screen } from '@testing-library/react-native';
+import { goOffline, openTab, pressButton } from '../../../test/support/screenActions';
 import {
   renderAppWithFailingRoute,
   renderAppWithPendingRoute,
@@ -42,7 +42,7 @@ it.each([
 
 it('opens offline with the cached scores', async () => {
   const { device } = await renderHome();
-  act(() => device.setState({ isOffline: true }));
+  await goOffline(device);
 
   await openScoringGuide();
 

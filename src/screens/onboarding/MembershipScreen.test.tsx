@@ -1,11 +1,17 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createNonMemberEnvironment,
   failEntitlementRequests,
   findMemberTab,
   listEntitlementRequests,
 } from '../../../test/support/membershipFixtures';
-import { advanceTime, pressButton, pressEnabledButton } from '../../../test/support/screenActions';
+import {
+  advanceTime,
+  goOffline,
+  goOnline,
+  pressButton,
+  pressEnabledButton,
+} from '../../../test/support/screenActions';
 import { renderApp, restartApp } from '../../../test/support/testApp';
 
 const renderMembership = (options) => renderApp(createNonMemberEnvironment(options));
@@ -161,7 +167,7 @@ describe('offline', () => {
     const { device } = renderMembership();
     await screen.findByText('$4.99');
 
-    act(() => device.setState({ isOffline: true }));
+    await goOffline(device);
 
     expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
     expect(getButton('Start trial')).toBeDisabled();
@@ -172,11 +178,11 @@ describe('offline', () => {
     const getOffer = jest.fn(rejectStoreCall);
     const { device } = renderMembership({ billing: { getOffer } });
     await screen.findByText('Try again');
-    act(() => device.setState({ isOffline: true }));
+    await goOffline(device);
     await screen.findByText("The price appears when you're back online.");
     getOffer.mockResolvedValue({ displayPrice: '$4.99', trialPeriod: null });
 
-    act(() => device.setState({ isOffline: false }));
+    await goOnline(device);
 
     expect(await screen.findByText('$4.99')).toBeOnTheScreen();
   });

@@ -235,7 +235,8 @@ describe('paging', () => {
   });
 
   it('keeps the loaded runs when the next page fails', async () => {
-    await goOffline(await renderLoadedList(2 * PAGE_SIZE));
+    const { device } = await renderLoadedList(2 * PAGE_SIZE);
+    await goOffline(device);
 
     await scrollToEnd();
 

@@ -24,7 +24,7 @@ function MyRunsSkeleton(): ReactElement {
 
 export function MyRunsScreen(): ReactElement {
   const { t } = useTranslation();
-  const store = useHealthStoreName();
+  const storeName = useHealthStoreName();
   const runsQuery = useRunsQuery();
   useRefetchOnScreenFocus(queryKeys.runs);
   return (
@@ -37,7 +37,7 @@ export function MyRunsScreen(): ReactElement {
               <EmptyState
                 icon="footsteps-outline"
                 title={t('runs.empty.title')}
-                message={t('runs.empty.message', { store })}
+                message={t('runs.empty.message', { storeName })}
               >
                 <SyncHelpLink />
               </EmptyState>

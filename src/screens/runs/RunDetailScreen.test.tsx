@@ -129,7 +129,7 @@ describe('loading', () => {
     app.api.state.runs = [buildExcludedRun('flagged', 'lowHeartRate')];
     await pressButton(/^Sync now/);
     await screen.findByText('Flagged');
-    await goOffline(app);
+    await goOffline(app.device);
 
     await pressButton(RUN_ROW_LABEL);
 
@@ -193,7 +193,8 @@ describe('hiding', () => {
   });
 
   it('reports the failure and keeps the run counted when offline', async () => {
-    await goOffline(await renderRunDetail());
+    const { device } = await renderRunDetail();
+    await goOffline(device);
 
     await pressButton('Hide from league');
 

@@ -1,7 +1,7 @@
 const INITIAL_DELAY_MS = 5_000;
 const MAX_DELAY_MS = 120_000;
 
-export interface RetryTimer {
+interface RetryTimer {
   /** Schedules one retry. A pending retry is rescheduled only if `retryAfterMs` is set. */
   scheduleRetry(retryAfterMs: number | null): void;
   /** Cancels the pending retry and restarts the backoff. */

@@ -88,7 +88,7 @@ export function createRunSync({ adapters, http, queryClient, storage }: RunSyncO
   }
 
   async function recordSyncTime(): Promise<void> {
-    // `lastSyncedAt` is shown as the age of the cached league, which a background sync leaves stale.
+    // `lastSyncedAt` dates the league queries, which a background sync does not refetch.
     if (!store.getState().isOffline && AppState.currentState !== 'background') {
       const lastSyncedAt = adapters.clock.getNow().toISOString();
       await store.updateSyncState((state) => ({ ...state, lastSyncedAt }));

@@ -24,7 +24,7 @@ export interface SyncState {
   uploadedRuns: SyncedRun[];
   rejections: Rejection[];
   unreadableWorkoutIds: string[];
-  /** Unreadable workouts that appeared together with a deletion. Deletions wait for them. */
+  /** Unreadable workouts that may replace a deleted one. While any exists, no deletion is sent. */
   possibleReplacementIds: string[];
   changeToken: string | null;
   lastCompleteReadAt: string | null;

@@ -25,7 +25,7 @@ export function buildWorkoutQuery(state: SyncState, now: Date): WorkoutQuery {
   };
 }
 
-/** A measurement that a read lacks may be hidden by a revoked permission or a failed query. */
+/** A revoked permission or a failed query also gives null, so null never replaces a value. */
 function keepKnownMeasurements(run: SyncedRun, previousRun: SyncedRun | undefined): SyncedRun {
   return {
     ...run,
