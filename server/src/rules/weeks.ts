@@ -15,6 +15,12 @@ export type WeekState = 'open' | 'closing' | 'final';
 const OPEN_LEAD_MS = 15 * millisecondsInHour;
 const CLOSE_DELAY_MS = 12 * millisecondsInHour;
 
+const SUNDAY = 0;
+const MONDAY = 1;
+
+/** TZDate is slow. There is at most one entry for each time zone and week. */
+const runDeadlinesMsByKey = new Map<string, number>();
+
 function formatIsoDate(timestampMs: number): string {
   return new Date(timestampMs).toISOString().slice(0, 10);
 }
@@ -26,7 +32,10 @@ function getUtcWeekId(timestampMs: number): WeekId {
 
 /** The week whose [Monday 00:00, next Monday 00:00) in `timeZone` contains `instant`. */
 export function getWeekId(instant: Date, timeZone: string): WeekId {
-  return getUtcWeekId(instant.getTime() + tzOffset(timeZone, instant) * millisecondsInMinute);
+  // tzOffset is slow, and an offset of less than a day can change the week only on these two days.
+  const isNearWeekBoundary = [SUNDAY, MONDAY].includes(instant.getUTCDay());
+  const offsetMinutes = isNearWeekBoundary ? tzOffset(timeZone, instant) : 0;
+  return getUtcWeekId(instant.getTime() + offsetMinutes * millisecondsInMinute);
 }
 
 export function addWeeks(weekId: WeekId, weekCount: number): WeekId {
@@ -62,15 +71,18 @@ export function getNextClosingWeekId(now: Date): WeekId {
 
 /** The next Monday at 00:00 in `timeZone`. A run must start before this instant. */
 export function getRunDeadlineAt(weekId: WeekId, timeZone: string): Date {
-  const nextMonday = getClosingStartsAt(weekId);
-  return new Date(
-    new TZDate(
+  const key = `${weekId} ${timeZone}`;
+  if (!runDeadlinesMsByKey.has(key)) {
+    const nextMonday = getClosingStartsAt(weekId);
+    const deadline = new TZDate(
       nextMonday.getUTCFullYear(),
       nextMonday.getUTCMonth(),
       nextMonday.getUTCDate(),
       timeZone,
-    ).getTime(),
-  );
+    );
+    runDeadlinesMsByKey.set(key, deadline.getTime());
+  }
+  return new Date(runDeadlinesMsByKey.get(key)!);
 }
 
 /** The first week whose rosters are not yet due at `now`. */
