@@ -1,4 +1,5 @@
 import type { MembershipState, Units } from '../account/accountSchemas.js';
+import { queryJsonRows } from '../db/jsonRows.js';
 import type { Queryable } from '../db/pool.js';
 import type { WeekId } from '../rules/weeks.js';
 
@@ -26,9 +27,9 @@ export async function insertSession(
 }
 
 export async function findSession(db: Queryable, tokenHash: Buffer): Promise<Session | undefined> {
-  const { rows } = await db.query<Session>({
+  const [row] = await queryJsonRows<Omit<Session, 'tokenHash'>>(db, {
     name: 'findSession',
-    text: `SELECT token_hash AS "tokenHash", expires_at AS "expiresAt", user_id AS "userId", units,
+    text: `SELECT expires_at AS "expiresAt", user_id AS "userId", units,
                   time_zone AS "timeZone", membership_state AS "membershipState",
                   is_participation_paused AS "isParticipationPaused",
                   dismissed_recap_week_id AS "dismissedRecapWeekId"
@@ -36,7 +37,7 @@ export async function findSession(db: Queryable, tokenHash: Buffer): Promise<Ses
            WHERE token_hash = $1`,
     values: [tokenHash],
   });
-  return rows[0];
+  return row && { tokenHash, ...row, expiresAt: new Date(row.expiresAt) };
 }
 
 export async function isSessionOfDeletedUser(db: Queryable, tokenHash: Buffer): Promise<boolean> {

@@ -1,3 +1,4 @@
+import { queryJsonRows } from '../db/jsonRows.js';
 import type { Queryable } from '../db/pool.js';
 import type { MatchupResult } from '../rules/standings.js';
 import type { WeekId } from '../rules/weeks.js';
@@ -14,12 +15,12 @@ export interface HistoryWeekRow {
 }
 
 /** The user's final weeks, newest first, including those without a team. */
-export async function listHistoryWeeks(
+export function listHistoryWeeks(
   db: Queryable,
   userId: string,
   { beforeWeekId, limit }: { beforeWeekId: WeekId | undefined; limit: number },
 ): Promise<HistoryWeekRow[]> {
-  const { rows } = await db.query<HistoryWeekRow>({
+  return queryJsonRows<HistoryWeekRow>(db, {
     name: 'listHistoryWeeks',
     text: `SELECT week_id AS "weekId", opponents.name AS "opponentName", result,
                   total_tenths AS "totalTenths", opponent_total_tenths AS "opponentTotalTenths",
@@ -32,5 +33,4 @@ export async function listHistoryWeeks(
            ORDER BY week_id DESC LIMIT $3`,
     values: [userId, beforeWeekId ?? 'infinity', limit],
   });
-  return rows;
 }

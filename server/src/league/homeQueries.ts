@@ -1,9 +1,11 @@
+import { queryJsonRows } from '../db/jsonRows.js';
 import type { Queryable } from '../db/pool.js';
 import type { RosterRunner } from '../rules/homeStatus.js';
 import type { RunMeasurement } from '../rules/rawScore.js';
 import type { WeeklyBests } from '../rules/standings.js';
 import type { WeekId, WeekState } from '../rules/weeks.js';
-import { buildTeamJson, OWN_MATCHUP_SQL, type TeamRow } from './rosterQueries.js';
+import { RECAP_COLUMNS, type RecapRow } from './recapQueries.js';
+import { buildOwnMatchupSql, buildTeamJson, type TeamRow } from './rosterQueries.js';
 import { buildWeeklyBestsColumns } from './weeklyBestsQueries.js';
 
 export interface BestRunRow extends RunMeasurement {
@@ -21,20 +23,28 @@ export interface HomeRow extends WeeklyBests {
   /** Null when the caller had no team in the previous week. */
   previousWeekState: WeekState | null;
   nextTeamWeekId: WeekId | null;
+  /** The previous week's recap, from the close until the caller dismisses it. */
+  recap: RecapRow | null;
 }
 
 const RUNNER_SQL = `
   SELECT slots.user_id = $1 AS "isSelf", ${buildWeeklyBestsColumns('slots.user_id', '$2')}`;
 
-// The result is one JSON value, because pg describes and converts each column on every call.
-const HOME_SQL = `
-  WITH recent_runs AS (
-    SELECT id, week_id, start_at, distance_micromiles, duration_sec, raw_score_tenths FROM runs
-    WHERE user_id = $1 AND start_at >= $3 AND status = 'counted'
-      -- The lower bound only narrows the index scan. It allows a week and any time zone offset.
-      AND week_id BETWEEN $3::date - 9 AND $2
-  )
-  SELECT to_json(home) AS home FROM (
+const RECAP_SQL = `
+  (SELECT recap FROM (
+     SELECT ${RECAP_COLUMNS}
+     FROM ${buildOwnMatchupSql('$2 - 7')} JOIN weeks ON weeks.id = matchups.week_id
+     WHERE weeks.state = 'final'
+   ) AS recap)`;
+
+function buildHomeSql(recapSql: string): string {
+  return `
+    WITH recent_runs AS (
+      SELECT id, week_id, start_at, distance_micromiles, duration_sec, raw_score_tenths FROM runs
+      WHERE user_id = $1 AND start_at >= $3 AND status = 'counted'
+        -- The lower bound only narrows the index scan. It allows a week and any time zone offset.
+        AND week_id BETWEEN $3::date - 9 AND $2
+    )
     SELECT
       ${buildWeeklyBestsColumns('$1', '$2')},
       ${buildTeamJson('matchups.team_id', RUNNER_SQL)} AS team,
@@ -54,22 +64,28 @@ const HOME_SQL = `
       ) AS "previousWeekState",
       (SELECT week_id FROM roster_slots
        WHERE user_id = $1 AND NOT is_reserved AND week_id = $2 + 7
-      ) AS "nextTeamWeekId"
+      ) AS "nextTeamWeekId",
+      ${recapSql} AS recap
     FROM (SELECT) AS single_row
-    LEFT JOIN (${OWN_MATCHUP_SQL}) ON true
-  ) AS home`;
+    LEFT JOIN (${buildOwnMatchupSql('$2')}) ON true`;
+}
 
-/** Reads all of Home except the recap. A run is recent when it starts at `recentSince` or later. */
+// Two statements, because PostgreSQL initializes even the subqueries that it does not execute.
+const HOME_STATEMENT = { name: 'loadHome', text: buildHomeSql('NULL') };
+const HOME_WITH_RECAP_STATEMENT = { name: 'loadHomeWithRecap', text: buildHomeSql(RECAP_SQL) };
+
+/** A run is recent when it starts at `recentSince` or later. */
 export async function loadHome(
   db: Queryable,
   userId: string,
   weekId: WeekId,
-  recentSince: Date,
+  { recentSince, isRecapDismissed }: { recentSince: Date; isRecapDismissed: boolean },
 ): Promise<HomeRow> {
-  const { rows } = await db.query<{ home: HomeRow }>({
-    name: 'loadHome',
-    text: HOME_SQL,
+  const { name, text } = isRecapDismissed ? HOME_STATEMENT : HOME_WITH_RECAP_STATEMENT;
+  const rows = await queryJsonRows<HomeRow>(db, {
+    name,
+    text,
     values: [userId, weekId, recentSince],
   });
-  return rows[0]!.home;
+  return rows[0]!;
 }

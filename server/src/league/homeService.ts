@@ -28,7 +28,7 @@ import {
 } from '../rules/weeks.js';
 import { loadHome, type BestRunRow } from './homeQueries.js';
 import type { Home } from './homeSchemas.js';
-import { findPendingRecap } from './recapService.js';
+import { formatRecap } from './recapService.js';
 import type { TeamRow } from './rosterQueries.js';
 
 interface ScoredTeam {
@@ -86,7 +86,9 @@ export async function getHome(
   const weekId = getWeekId(now, session.timeZone);
   const previousWeekId = addWeeks(weekId, -1);
   const recentSince = new Date(now.getTime() - RECENT_RUN_DAY_COUNT * millisecondsInDay);
-  const row = await loadHome(pool, session.userId, weekId, recentSince);
+  const isRecapDismissed =
+    session.dismissedRecapWeekId !== null && session.dismissedRecapWeekId >= previousWeekId;
+  const row = await loadHome(pool, session.userId, weekId, { recentSince, isRecapDismissed });
 
   const ownScore = calculateWeeklyScore(row);
   const team = row.team && scoreTeam(row.team);
@@ -127,9 +129,6 @@ export async function getHome(
       row.previousWeekState === 'open' || row.previousWeekState === 'closing'
         ? { weekId: previousWeekId, closesAt: getClosesAt(previousWeekId).toISOString() }
         : null,
-    recap:
-      row.previousWeekState === 'final'
-        ? await findPendingRecap({ pool }, session, previousWeekId)
-        : null,
+    recap: row.recap && formatRecap(row.recap, ownScore.handicapTenths),
   };
 }

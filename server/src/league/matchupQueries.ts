@@ -1,7 +1,12 @@
 import type { Queryable } from '../db/pool.js';
 import type { MatchupResult, WeeklyBests, WeeklyScore } from '../rules/standings.js';
 import type { WeekId } from '../rules/weeks.js';
-import { buildTeamJson, OWN_MATCHUP_SQL, ROSTER_NAME_SQL, type TeamRow } from './rosterQueries.js';
+import {
+  buildOwnMatchupSql,
+  buildTeamJson,
+  ROSTER_NAME_SQL,
+  type TeamRow,
+} from './rosterQueries.js';
 import { buildWeeklyBestsColumns } from './weeklyBestsQueries.js';
 
 export interface SlotRow {
@@ -57,7 +62,7 @@ const MATCHUP_SQL = `
       'team', ${buildTeamJson('matchups.team_id', LIVE_SLOT_SQL)},
       'opponent', ${buildTeamJson('matchups.opponent_team_id', LIVE_SLOT_SQL)})
     END AS matchup
-  FROM ${OWN_MATCHUP_SQL} JOIN weeks ON weeks.id = matchups.week_id`;
+  FROM ${buildOwnMatchupSql('$2')} JOIN weeks ON weeks.id = matchups.week_id`;
 
 export async function findMatchup(
   db: Queryable,

@@ -1,7 +1,7 @@
 import type { Queryable } from '../db/pool.js';
 import type { WeekId } from '../rules/weeks.js';
 import type { NameReport } from './matchupSchemas.js';
-import { OWN_MATCHUP_SQL } from './rosterQueries.js';
+import { buildOwnMatchupSql } from './rosterQueries.js';
 
 export interface ReportedNameRow {
   userId: string;
@@ -21,7 +21,7 @@ export async function upsertNameReport(
   const { rowCount } = await db.query(
     `INSERT INTO name_reports (reporter_user_id, reported_user_id, display_name, reported_at)
      SELECT reporter.id, reported.id, reported.display_name, $5
-     FROM ${OWN_MATCHUP_SQL}
+     FROM ${buildOwnMatchupSql('$2')}
      JOIN roster_slots AS slots
        ON slots.week_id = $2 AND slots.team_id IN (matchups.team_id, matchups.opponent_team_id)
      JOIN users AS reporter ON reporter.id = $1

@@ -1,8 +1,12 @@
 import type { Queryable } from '../db/pool.js';
-import type { MatchupResult, WeeklyBests } from '../rules/standings.js';
+import type { MatchupResult } from '../rules/standings.js';
 import type { WeekId } from '../rules/weeks.js';
-import { buildTeamJson, OWN_MATCHUP_SQL, ROSTER_NAME_SQL, type TeamRow } from './rosterQueries.js';
-import { buildWeeklyBestsColumns } from './weeklyBestsQueries.js';
+import {
+  buildOwnMatchupSql,
+  buildTeamJson,
+  ROSTER_NAME_SQL,
+  type TeamRow,
+} from './rosterQueries.js';
 
 interface RecapRunnerRow {
   displayName: string | null;
@@ -13,6 +17,7 @@ interface RecapRunnerRow {
 }
 
 export interface RecapRow {
+  weekId: WeekId;
   team: TeamRow<RecapRunnerRow>;
   totalTenths: number;
   opponentName: string | null;
@@ -20,46 +25,28 @@ export interface RecapRow {
   result: MatchupResult | null;
   /** The team's results in the week's season month, up to and including that week. */
   monthResults: (MatchupResult | null)[];
-  nextWeekBests: WeeklyBests;
 }
 
 const RUNNER_SQL = `
   SELECT ${ROSTER_NAME_SQL} AS "displayName", user_id = $1 AS "isSelf",
          best_raw_tenths AS "bestRawTenths", handicap_tenths AS "handicapTenths",
          baseline_before_tenths AS "baselineTenths"
-  FROM weekly_scores WHERE user_id = slots.user_id AND week_id = $2`;
+  FROM weekly_scores WHERE user_id = slots.user_id AND week_id = matchups.week_id`;
 
-const RECAP_SQL = `
-  SELECT to_json(recap) AS recap FROM (
-    SELECT
-      ${buildTeamJson('matchups.team_id', RUNNER_SQL)} AS team,
-      total_tenths AS "totalTenths",
-      (SELECT name FROM teams WHERE id = opponent_team_id) AS "opponentName",
-      opponent_total_tenths AS "opponentTotalTenths",
-      result,
-      ARRAY(
-        SELECT result FROM matchups AS month_matchups
-        WHERE team_id = matchups.team_id AND week_id = ANY (ARRAY(
-          SELECT id FROM weeks WHERE id BETWEEN date_trunc('month', $2)::date AND $2))
-      ) AS "monthResults",
-      (SELECT bests FROM (SELECT ${buildWeeklyBestsColumns('$1', '$2 + 7')}) AS bests
-      ) AS "nextWeekBests"
-    FROM ${OWN_MATCHUP_SQL}
-  ) AS recap`;
-
-/** `weekId` must be final. */
-export async function findRecap(
-  db: Queryable,
-  userId: string,
-  weekId: WeekId,
-): Promise<RecapRow | undefined> {
-  const { rows } = await db.query<{ recap: RecapRow }>({
-    name: 'findRecap',
-    text: RECAP_SQL,
-    values: [userId, weekId],
-  });
-  return rows[0]?.recap;
-}
+/** The select list of a `RecapRow`, for the caller's row of `matchups` in a final week. */
+export const RECAP_COLUMNS = `
+  matchups.week_id AS "weekId",
+  ${buildTeamJson('matchups.team_id', RUNNER_SQL)} AS team,
+  total_tenths AS "totalTenths",
+  (SELECT name FROM teams WHERE id = opponent_team_id) AS "opponentName",
+  opponent_total_tenths AS "opponentTotalTenths",
+  result,
+  ARRAY(
+    SELECT result FROM matchups AS month_matchups
+    WHERE team_id = matchups.team_id AND week_id = ANY (ARRAY(
+      SELECT id FROM weeks
+      WHERE id BETWEEN date_trunc('month', matchups.week_id)::date AND matchups.week_id))
+  ) AS "monthResults"`;
 
 /**
  * Returns false when the user has no final score in `weekId`. The stored week never moves back,

@@ -1,18 +1,16 @@
-import type { Session } from '../auth/sessionQueries.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/apiError.js';
 import { convertTenthsToPoints } from '../rules/arithmetic.js';
-import { calculateHandicapTenths } from '../rules/handicap.js';
 import { calculateBaselineDifferenceTenths, findMostImproved } from '../rules/improvement.js';
 import type { WeekId } from '../rules/weeks.js';
 import type { Recap } from './homeSchemas.js';
-import { findRecap, updateDismissedRecapWeek, type RecapRow } from './recapQueries.js';
+import { updateDismissedRecapWeek, type RecapRow } from './recapQueries.js';
 
-function formatRecap(weekId: WeekId, row: RecapRow): Recap {
+export function formatRecap(row: RecapRow, nextHandicapTenths: number): Recap {
   const ownScore = row.team.runners.find((runner) => runner.isSelf)!;
   const mostImproved = findMostImproved(row.team.runners);
   return {
-    weekId,
+    weekId: row.weekId,
     result: row.result,
     teamName: row.team.name,
     teamTotal: convertTenthsToPoints(row.totalTenths),
@@ -26,28 +24,13 @@ function formatRecap(weekId: WeekId, row: RecapRow): Recap {
       baselineDifference: convertTenthsToPoints(mostImproved.differenceTenths),
     },
     handicap: convertTenthsToPoints(ownScore.handicapTenths),
-    nextHandicap: convertTenthsToPoints(
-      calculateHandicapTenths(row.nextWeekBests.earlierBestsTenths),
-    ),
+    nextHandicap: convertTenthsToPoints(nextHandicapTenths),
     monthRecord: {
       winCount: row.monthResults.filter((result) => result === 'win').length,
       lossCount: row.monthResults.filter((result) => result === 'loss').length,
       tieCount: row.monthResults.filter((result) => result === 'tie').length,
     },
   };
-}
-
-/** The recap of the final week `weekId`. A dismissed recap is null and costs no statement. */
-export async function findPendingRecap(
-  { pool }: Pick<Dependencies, 'pool'>,
-  { userId, dismissedRecapWeekId }: Session,
-  weekId: WeekId,
-): Promise<Recap | null> {
-  if (dismissedRecapWeekId !== null && dismissedRecapWeekId >= weekId) {
-    return null;
-  }
-  const row = await findRecap(pool, userId, weekId);
-  return row ? formatRecap(weekId, row) : null;
 }
 
 export async function dismissRecap(

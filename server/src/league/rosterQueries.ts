@@ -1,5 +1,5 @@
 // SQL fragments for the statements that read a matchup from the caller's side. Each of those
-// statements binds the caller's id to $1 and the weekId to $2.
+// statements binds the caller's id to $1. The arguments are SQL expressions, never request values.
 
 export interface TeamRow<Runner> {
   id: string;
@@ -9,10 +9,12 @@ export interface TeamRow<Runner> {
 }
 
 /** A FROM item: the caller's row of `matchups`, or no row in a week without a team. */
-export const OWN_MATCHUP_SQL = `
-  matchups JOIN roster_slots AS own_slot
-    ON own_slot.week_id = matchups.week_id AND own_slot.team_id = matchups.team_id
-    AND own_slot.user_id = $1 AND own_slot.week_id = $2 AND NOT own_slot.is_reserved`;
+export function buildOwnMatchupSql(weekIdSql: string): string {
+  return `
+    matchups JOIN roster_slots AS own_slot
+      ON own_slot.week_id = matchups.week_id AND own_slot.team_id = matchups.team_id
+      AND own_slot.user_id = $1 AND own_slot.week_id = ${weekIdSql} AND NOT own_slot.is_reserved`;
+}
 
 /** The display name of the runner in `slots`, or NULL when the caller has reported it. */
 export const ROSTER_NAME_SQL = `
@@ -23,14 +25,14 @@ export const ROSTER_NAME_SQL = `
        AND name_reports.display_name = users.display_name))`;
 
 /**
- * A `TeamRow` as JSON, or NULL when `teamIdSql` is NULL. `runnerSql` selects one runner's fields
- * and refers to that runner's row of roster_slots as `slots`.
+ * A `TeamRow` as JSON for the week of `matchups`, or NULL when `teamIdSql` is NULL. `runnerSql`
+ * selects one runner's fields and refers to that runner's row of roster_slots as `slots`.
  */
 export function buildTeamJson(teamIdSql: string, runnerSql: string): string {
   return `
     (SELECT json_build_object('id', teams.id, 'name', teams.name, 'runners', ARRAY(
        SELECT runner FROM roster_slots AS slots, LATERAL (${runnerSql}) AS runner
-       WHERE slots.week_id = $2 AND slots.team_id = teams.id AND NOT slots.is_reserved
+       WHERE slots.week_id = matchups.week_id AND slots.team_id = teams.id AND NOT slots.is_reserved
        ORDER BY slots.slot_index))
      FROM teams WHERE teams.id = ${teamIdSql})`;
 }

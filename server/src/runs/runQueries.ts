@@ -1,3 +1,4 @@
+import { queryJsonRows, type JsonRow } from '../db/jsonRows.js';
 import type { Queryable } from '../db/pool.js';
 import type { ScoredRun } from '../rules/runStatus.js';
 import type { WeekId } from '../rules/weeks.js';
@@ -25,17 +26,23 @@ const IS_BEST_COLUMN = `
            OR (other.start_at, other.id) < (runs.start_at, runs.id))
   ) AS "isBest"`;
 
+function parseRunDates<Row extends JsonRow<ScoredRun>>(
+  row: Row,
+): Omit<Row, keyof ScoredRun> & ScoredRun {
+  return { ...row, startAt: new Date(row.startAt), endAt: new Date(row.endAt) };
+}
+
 export async function findRun(
   db: Queryable,
   userId: string,
   runId: string,
 ): Promise<RunRow | undefined> {
-  const { rows } = await db.query<RunRow>({
+  const [row] = await queryJsonRows<RunRow>(db, {
     name: 'findRun',
     text: `SELECT ${RUN_COLUMNS}, ${IS_BEST_COLUMN} FROM runs WHERE user_id = $1 AND id = $2`,
     values: [userId, runId],
   });
-  return rows[0];
+  return row && parseRunDates(row);
 }
 
 /** Newest first. Without a cursor, the list starts at the user's newest run. */
@@ -46,14 +53,14 @@ export async function listRunsAfterCursor(
   limit: number,
 ): Promise<RunRow[]> {
   const { weekId, startAt, id } = cursor ?? { weekId: 'infinity', startAt: 'infinity', id: '' };
-  const { rows } = await db.query<RunRow>({
+  const rows = await queryJsonRows<RunRow>(db, {
     name: 'listRunsAfterCursor',
     text: `SELECT ${RUN_COLUMNS}, ${IS_BEST_COLUMN} FROM runs
            WHERE user_id = $1 AND (week_id, start_at, id) < ($2, $3, $4)
            ORDER BY week_id DESC, start_at DESC, id DESC LIMIT $5`,
     values: [userId, weekId, startAt, id, limit],
   });
-  return rows;
+  return rows.map(parseRunDates);
 }
 
 /**
@@ -66,7 +73,7 @@ export async function listRunsByWeekOrId(
   weekIds: readonly WeekId[],
   runIds: readonly string[],
 ): Promise<ScoredRun[]> {
-  const { rows } = await db.query<ScoredRun>({
+  const rows = await queryJsonRows<ScoredRun>(db, {
     name: 'listRunsByWeekOrId',
     text: `SELECT ${RUN_COLUMNS} FROM runs WHERE user_id = $1 AND week_id = ANY ($2)
            UNION ALL
@@ -75,7 +82,7 @@ export async function listRunsByWeekOrId(
            LIMIT ${MAX_SNAPSHOT_RUN_COUNT + 1}`,
     values: [userId, weekIds, runIds],
   });
-  return rows;
+  return rows.map(parseRunDates);
 }
 
 /** week_id and received_at are written only on insert. */

@@ -168,10 +168,10 @@ describe('statements of GET /home, including the session lookup', () => {
     return countStatements(() => getHome(member));
   }
 
-  it('are three with a pending recap', async () => {
+  it('are two with a pending recap', async () => {
     const { member } = await createFinalMatchup();
 
-    expect(await countHomeStatements(member)).toBe(3);
+    expect(await countHomeStatements(member)).toBe(2);
   });
 
   it('are two once the recap is dismissed', async () => {
