@@ -25,8 +25,8 @@ CREATE TABLE users (
 );
 
 CREATE TABLE sessions (
-  -- SHA-256 of the bearer token. The token itself is never stored.
-  token_hash bytea PRIMARY KEY,
+  -- SHA-256 of the bearer token, in hexadecimal. The token itself is never stored.
+  token_hash text COLLATE "C" PRIMARY KEY,
   -- NULL after account deletion, so that a phone that still holds the token gets accountDeleted.
   user_id uuid REFERENCES users ON DELETE SET NULL,
   expires_at timestamptz NOT NULL

@@ -6,7 +6,7 @@ import { ApiError } from './http/apiError.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { createSignInRateLimiter } from './http/rateLimiters.js';
 import { createRequestLogger } from './http/requestLog.js';
-import { createApiRouter } from './http/router.js';
+import { registerApiRoutes } from './http/router.js';
 import { STYLESHEET_CSP_SOURCE } from './pages/pageLayout.js';
 import { createPagesRouter } from './pages/pagesRouter.js';
 import { apiRoutes } from './routes.js';
@@ -26,7 +26,7 @@ export function createApp(dependencies: Dependencies): Express {
     next();
   });
   app.use('/auth', createSignInRateLimiter(settings.rateLimits));
-  app.use(createApiRouter(apiRoutes, dependencies));
+  registerApiRoutes(app, apiRoutes, dependencies);
 
   // Helmet's headers affect only browsers, so it is mounted after the API routes.
   app.use(helmet({ contentSecurityPolicy: { directives: { styleSrc: [STYLESHEET_CSP_SOURCE] } } }));

@@ -2,11 +2,13 @@ import type { RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/apiError.js';
 import type { Access } from '../http/route.js';
+import type { SessionLoader } from './sessionLoader.js';
 import { resumeSession } from './sessionService.js';
 
 /** Enforces a route's access level and stores the caller's session in `response.locals`. */
 export function createAuthorizer(
   dependencies: Pick<Dependencies, 'pool' | 'clock'>,
+  sessionLoader: SessionLoader,
   access: Exclude<Access, 'public'>,
 ): RequestHandler {
   return async (request, response, next) => {
@@ -14,7 +16,7 @@ export function createAuthorizer(
     if (!sessionToken) {
       throw new ApiError('unauthenticated', 'The Authorization header must have a Bearer token');
     }
-    const session = await resumeSession(dependencies, sessionToken);
+    const session = await resumeSession(dependencies, sessionLoader, sessionToken);
     const { membershipState } = session;
     if (access === 'member' && membershipState !== 'trial' && membershipState !== 'active') {
       throw new ApiError(

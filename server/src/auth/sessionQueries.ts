@@ -5,7 +5,7 @@ import type { WeekId } from '../rules/weeks.js';
 
 /** A session with the user fields that most routes need, so that they cost no further query. */
 export interface Session {
-  tokenHash: Buffer;
+  tokenHash: string;
   expiresAt: Date;
   userId: string;
   units: Units;
@@ -26,21 +26,31 @@ export async function insertSession(
   ]);
 }
 
-export async function findSession(db: Queryable, tokenHash: Buffer): Promise<Session | undefined> {
-  const [row] = await queryJsonRows<Omit<Session, 'tokenHash'>>(db, {
-    name: 'findSession',
-    text: `SELECT expires_at AS "expiresAt", user_id AS "userId", units,
-                  time_zone AS "timeZone", membership_state AS "membershipState",
+/** Returns one entry for each of `tokenHashes`, which is undefined for an unknown token. */
+export async function findSessions(
+  db: Queryable,
+  tokenHashes: readonly string[],
+): Promise<(Session | undefined)[]> {
+  // The subquery hides the array's length, for which PostgreSQL would plan each call again.
+  const rows = await queryJsonRows<Session>(db, {
+    name: 'findSessions',
+    text: `SELECT token_hash AS "tokenHash", expires_at AS "expiresAt",
+                  user_id AS "userId", units, time_zone AS "timeZone",
+                  membership_state AS "membershipState",
                   is_participation_paused AS "isParticipationPaused",
                   dismissed_recap_week_id AS "dismissedRecapWeekId"
            FROM sessions JOIN users ON users.id = sessions.user_id
-           WHERE token_hash = $1`,
-    values: [tokenHash],
+           WHERE token_hash = ANY (ARRAY(SELECT unnest($1::text[])))`,
+    values: [tokenHashes],
   });
-  return row && { tokenHash, ...row, expiresAt: new Date(row.expiresAt) };
+  const rowsByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
+  return tokenHashes.map((tokenHash) => {
+    const row = rowsByTokenHash.get(tokenHash);
+    return row && { ...row, expiresAt: new Date(row.expiresAt) };
+  });
 }
 
-export async function isSessionOfDeletedUser(db: Queryable, tokenHash: Buffer): Promise<boolean> {
+export async function isSessionOfDeletedUser(db: Queryable, tokenHash: string): Promise<boolean> {
   const { rowCount } = await db.query(
     'SELECT FROM sessions WHERE token_hash = $1 AND user_id IS NULL',
     [tokenHash],
@@ -48,13 +58,13 @@ export async function isSessionOfDeletedUser(db: Queryable, tokenHash: Buffer): 
   return rowCount === 1;
 }
 
-export async function deleteSession(db: Queryable, tokenHash: Buffer): Promise<void> {
+export async function deleteSession(db: Queryable, tokenHash: string): Promise<void> {
   await db.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
 }
 
 export async function updateSessionExpiry(
   db: Queryable,
-  tokenHash: Buffer,
+  tokenHash: string,
   expiresAt: Date,
 ): Promise<void> {
   await db.query('UPDATE sessions SET expires_at = $2 WHERE token_hash = $1', [

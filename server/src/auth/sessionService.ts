@@ -6,8 +6,8 @@ import { runInTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/apiError.js';
 import type { SessionRequest, SessionResponse } from './authSchemas.js';
+import type { SessionLoader } from './sessionLoader.js';
 import {
-  findSession,
   insertSession,
   isSessionOfDeletedUser,
   updateSessionExpiry,
@@ -19,8 +19,8 @@ const SESSION_LIFETIME_MS = 90 * millisecondsInDay;
 /** A session's expiry is written at most this often, so that most requests only read. */
 const RENEWAL_INTERVAL_MS = millisecondsInDay;
 
-function hashSessionToken(sessionToken: string): Buffer {
-  return hash('sha256', sessionToken, 'buffer');
+function hashSessionToken(sessionToken: string): string {
+  return hash('sha256', sessionToken, 'hex');
 }
 
 function calculateExpiry(now: Date): Date {
@@ -53,10 +53,11 @@ export async function createSession(
 /** Returns the unexpired session of `sessionToken` and extends its lifetime, or throws a 401. */
 export async function resumeSession(
   { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
+  sessionLoader: SessionLoader,
   sessionToken: string,
 ): Promise<Session> {
   const tokenHash = hashSessionToken(sessionToken);
-  const session = await findSession(pool, tokenHash);
+  const session = await sessionLoader.load(tokenHash);
   if (!session && (await isSessionOfDeletedUser(pool, tokenHash))) {
     throw new ApiError('accountDeleted', 'The account of this session has been deleted');
   }
