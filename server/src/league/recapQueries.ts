@@ -1,12 +1,7 @@
 import type { Queryable } from '../db/pool.js';
 import type { MatchupResult } from '../rules/standings.js';
 import type { WeekId } from '../rules/weeks.js';
-import {
-  buildOwnMatchupSql,
-  buildTeamJson,
-  ROSTER_NAME_SQL,
-  type TeamRow,
-} from './rosterQueries.js';
+import { buildTeamJson, ROSTER_NAME_SQL, type TeamRow } from './rosterQueries.js';
 
 interface RecapRunnerRow {
   displayName: string | null;

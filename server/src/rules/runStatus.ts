@@ -72,7 +72,7 @@ export function isWithinDistanceAndPaceLimits(run: RunMeasurement): boolean {
 export function getMeasurement({
   distanceMicromiles,
   durationSec,
-}: RunRecord): RunMeasurement | null {
+}: Pick<RunRecord, 'distanceMicromiles' | 'durationSec'>): RunMeasurement | null {
   return distanceMicromiles === null ? null : { distanceMicromiles, durationSec };
 }
 

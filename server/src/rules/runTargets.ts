@@ -110,11 +110,12 @@ function listDistancePlans(
     (basis.distanceMicromiles * MAX_EXTENSION_PERCENT) / 100,
     (longestRun.distanceMicromiles * MAX_DISTANCE_PERCENT) / 100,
   );
+  const { paceSec } = roundRunToPlan(basis, unit);
   const plans = [];
-  let plan = { ...roundRunToPlan(basis, unit), distanceTenths: minDistanceTenths };
+  let plan = { unit, distanceTenths: minDistanceTenths, paceSec };
   while (calculatePlanMicromiles(plan) <= maxDistanceMicromiles) {
     plans.push(plan);
-    plan = { ...plan, distanceTenths: plan.distanceTenths + 1 };
+    plan = { unit, distanceTenths: plan.distanceTenths + 1, paceSec };
   }
   return plans;
 }
@@ -122,12 +123,12 @@ function listDistancePlans(
 /** Runs over the distance of `basis`, from one second faster up to the speed limit. */
 function listPacePlans(basis: RunMeasurement, unit: DistanceUnit): RunPlan[] {
   const minPaceSecPerMi = (calculatePaceSecPerMi(basis) * 100) / MAX_SPEED_PERCENT;
-  const basisPlan = roundRunToPlan(basis, unit);
+  const { distanceTenths, paceSec } = roundRunToPlan(basis, unit);
   const plans = [];
-  let plan = { ...basisPlan, paceSec: basisPlan.paceSec - 1 };
+  let plan = { unit, distanceTenths, paceSec: paceSec - 1 };
   while (convertPlanToMiles(plan).paceSecPerMi >= minPaceSecPerMi) {
     plans.push(plan);
-    plan = { ...plan, paceSec: plan.paceSec - 1 };
+    plan = { unit, distanceTenths, paceSec: plan.paceSec - 1 };
   }
   return plans;
 }

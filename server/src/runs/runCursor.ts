@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { JsonRow } from '../db/jsonRows.js';
 import { ApiError } from '../http/apiError.js';
 import { weekIdSchema } from '../http/commonSchemas.js';
 import type { RunRecord } from '../rules/runStatus.js';
@@ -9,7 +10,7 @@ export type RunCursor = Pick<RunRecord, 'weekId' | 'startAt' | 'id'>;
 
 const cursorFieldsSchema = z.tuple([weekIdSchema, z.iso.datetime(), runIdSchema]);
 
-export function encodeRunCursor({ weekId, startAt, id }: RunCursor): string {
+export function encodeRunCursor({ weekId, startAt, id }: JsonRow<RunCursor>): string {
   return Buffer.from(JSON.stringify([weekId, startAt, id])).toString('base64url');
 }
 

@@ -5,12 +5,17 @@ import type { WeekId } from '../rules/weeks.js';
 import type { RunCursor } from './runCursor.js';
 import { MAX_SNAPSHOT_RUN_COUNT } from './runLimits.js';
 
-export interface RunRow extends ScoredRun {
+export interface RunRow extends JsonRow<ScoredRun> {
   isBest: boolean;
 }
 
+/** The format of Date#toISOString. */
+const ISO_FORMAT_SQL = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
+
 const RUN_COLUMNS = `
-  id, week_id AS "weekId", start_at AS "startAt", end_at AS "endAt", type,
+  id, week_id AS "weekId", type,
+  to_char(start_at AT TIME ZONE 'UTC', ${ISO_FORMAT_SQL}) AS "startAt",
+  to_char(end_at AT TIME ZONE 'UTC', ${ISO_FORMAT_SQL}) AS "endAt",
   distance_micromiles AS "distanceMicromiles", duration_sec AS "durationSec",
   avg_heart_rate AS "avgHeartRate", is_manual_entry AS "isManualEntry",
   source_name AS "sourceName", status, status_reason AS "statusReason",
@@ -26,12 +31,6 @@ const IS_BEST_COLUMN = `
            OR (other.start_at, other.id) < (runs.start_at, runs.id))
   ) AS "isBest"`;
 
-function parseRunDates<Row extends JsonRow<ScoredRun>>(
-  row: Row,
-): Omit<Row, keyof ScoredRun> & ScoredRun {
-  return { ...row, startAt: new Date(row.startAt), endAt: new Date(row.endAt) };
-}
-
 export async function findRun(
   db: Queryable,
   userId: string,
@@ -42,7 +41,7 @@ export async function findRun(
     text: `SELECT ${RUN_COLUMNS}, ${IS_BEST_COLUMN} FROM runs WHERE user_id = $1 AND id = $2`,
     values: [userId, runId],
   });
-  return row && parseRunDates(row);
+  return row;
 }
 
 /** Newest first. Without a cursor, the list starts at the user's newest run. */
@@ -60,7 +59,7 @@ export async function listRunsAfterCursor(
            ORDER BY week_id DESC, start_at DESC, id DESC LIMIT $5`,
     values: [userId, weekId, startAt, id, limit],
   });
-  return rows.map(parseRunDates);
+  return rows;
 }
 
 /**
@@ -82,7 +81,11 @@ export async function listRunsByWeekOrId(
            LIMIT ${MAX_SNAPSHOT_RUN_COUNT + 1}`,
     values: [userId, weekIds, runIds],
   });
-  return rows.map(parseRunDates);
+  return rows.map((row) => ({
+    ...row,
+    startAt: new Date(row.startAt),
+    endAt: new Date(row.endAt),
+  }));
 }
 
 /** week_id and received_at are written only on insert. */

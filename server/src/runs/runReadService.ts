@@ -15,8 +15,8 @@ function convertRowToRun(row: RunRow): Run {
   const scoreParts = measurement && calculateScoreParts(measurement);
   return {
     id: row.id,
-    startAt: row.startAt.toISOString(),
-    endAt: row.endAt.toISOString(),
+    startAt: row.startAt,
+    endAt: row.endAt,
     type: row.type,
     distanceMi: measurement && convertMicromilesToMiles(measurement.distanceMicromiles),
     durationSec: row.durationSec,
