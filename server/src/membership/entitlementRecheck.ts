@@ -16,7 +16,6 @@ import { getRetryAt } from './recheckSchedule.js';
 
 export const MAX_CONCURRENT_RECHECKS = 8;
 const BATCH_SIZE = 24;
-const MAX_CLAIMING_DURATION_MS = 30_000;
 
 async function checkPurchase(
   { purchaseVerifier, clock }: MembershipDependencies,
@@ -64,16 +63,15 @@ async function recheckEntitlement(
 
 /**
  * Queries the stores for the entitlements that are due. A failed check is logged, changes no
- * membership and is retried later. No further batch is claimed once `signal` aborts, so a backlog
- * is left to the next call.
+ * membership and is retried later. After `signal` aborts, only the current batch is completed.
  */
 export async function recheckDueEntitlements(
   dependencies: MembershipDependencies,
-  signal: AbortSignal = AbortSignal.timeout(MAX_CLAIMING_DURATION_MS),
+  signal?: AbortSignal,
 ): Promise<void> {
   const { pool, clock, logger } = dependencies;
   const limitConcurrency = pLimit(MAX_CONCURRENT_RECHECKS);
-  while (!signal.aborted) {
+  while (!signal?.aborted) {
     const now = clock.getNow();
     const batch = await claimDueEntitlements(pool, {
       now,
