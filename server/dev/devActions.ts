@@ -26,10 +26,10 @@ export async function resetData(
   });
 }
 
-/** Stops at each week's opensAt on the way, so that a membership expires in the right week. */
+/** Advances one opensAt at a time, so that each week's rosters use that week's memberships. */
 export async function advanceClock(dependencies: DevDependencies, targetTime: Date): Promise<void> {
   const { clock } = dependencies;
-  // The clock runs between two requests, so a targetTime within the last minute means "now".
+  // The clock advances between requests, so a targetTime up to a minute old is treated as now.
   if (addMinutes(targetTime, 1) < clock.getNow()) {
     throw new ApiError(
       'invalidRequest',

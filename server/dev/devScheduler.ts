@@ -3,7 +3,7 @@ import type { Dependencies } from '../src/dependencies.js';
 import { startScheduler } from '../src/scheduler/scheduler.js';
 
 export interface DevScheduler {
-  /** A timer that fired during a reset would open today's week before the seed's earlier ones. */
+  /** Stops the scheduler during `task`, so that it cannot open a week in the middle of a seed. */
   runWhilePaused(task: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }

@@ -5,7 +5,7 @@ import type { Clock } from './clock.js';
 import type { PurchaseVerifier } from './membership/purchaseVerifier.js';
 import type { Settings } from './settings.js';
 
-/** What an entry point hands to the server. A service declares the subset that it uses. */
+/** Injected by an entry point. A service declares the subset that it uses. */
 export interface Dependencies {
   pool: Pool;
   clock: Clock;

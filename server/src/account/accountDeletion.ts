@@ -13,7 +13,8 @@ function deleteUserUnlessCloseIsDue(
   userId: string,
 ): Promise<{ encryptedRefreshToken: string | null } | 'closeIsDue'> {
   return runInTransaction(pool, async (client) => {
-    // Unless a close is due, only these two weeks can be non-final or in the middle of opening.
+    // Waits for a scheduler step in progress. Unless a close is overdue, a step can run only for
+    // closingWeekId or the following week.
     const closingWeekId = getNextClosingWeekId(clock.getNow());
     await lockWeeksShared(client, [closingWeekId, addWeeks(closingWeekId, 1)]);
     const weeks = await listWeeks(client);
@@ -32,7 +33,8 @@ export async function deleteAccount(
 ): Promise<void> {
   let result = await deleteUserUnlessCloseIsDue(dependencies, userId);
   while (result === 'closeIsDue') {
-    // A week's totals are fixed at closesAt, so a late close must still find this user's runs.
+    // A week's totals include every run that counted at closesAt, so an overdue close must run
+    // before the user's runs are deleted.
     await runDueSteps(dependencies);
     result = await deleteUserUnlessCloseIsDue(dependencies, userId);
   }

@@ -9,7 +9,7 @@ import type {
   Units,
 } from './accountSchemas.js';
 
-export interface UserRow {
+interface UserRow {
   id: string;
   authProvider: AuthProvider;
   displayName: string | null;

@@ -1,6 +1,6 @@
-// Apple and Google redirect only to an HTTPS address, so the phone's browser passes through these
-// two routes on its way to the provider and back. They relay values and verify nothing: the app
-// checks `state`, and POST /auth/session checks the token.
+// Apple and Google accept only an HTTPS redirect URI, so /authorize redirects the phone's browser
+// to the provider and /callback redirects it to the app. Neither route verifies the values that it
+// forwards: the app checks `state`, and POST /auth/session checks the identity token.
 import { stringify as encodeQuery } from 'node:querystring';
 import express, { Router } from 'express';
 import { z } from 'zod';
@@ -25,7 +25,7 @@ const callbackBodySchema = z.object({
   state: z.string().regex(/^(ios|android)\.[\w-]{1,128}$/),
   id_token: z.string().optional(),
   code: z.string().optional(),
-  // Apple has its own code for a cancellation. The app knows only the standard one.
+  // Maps Apple's cancellation code to the OAuth code, which is the only one that the app handles.
   error: z
     .string()
     .transform((code) => (code === 'user_cancelled_authorize' ? 'access_denied' : code))

@@ -11,7 +11,7 @@ import { PROVIDER_PROTOCOLS } from './providers.js';
 
 const CLOCK_TOLERANCE_SEC = 30;
 
-/** How long after a token's expiry its nonce is kept. Covers clock differences between servers. */
+/** How long after a token's expiry its nonce is kept. Covers clock skew between servers. */
 const NONCE_RETENTION_SEC = secondsInHour;
 
 type VerifierOptions = AppleTokenClientOptions & Pick<Dependencies, 'pool' | 'logger'>;
@@ -23,7 +23,7 @@ interface IdentityClaims {
   email?: string;
 }
 
-/** Reports a failed download of the keys as an outage, so that it is not taken for a bad token. */
+/** A failed JWKS download throws `serviceUnavailable` instead of `invalidIdentityToken`. */
 function createKeyResolver(jwksUrl: string): JWTVerifyGetKey {
   const resolveKey = createRemoteJWKSet(new URL(jwksUrl));
   return async (header, token) => {
@@ -83,7 +83,7 @@ export function createProviderIdentityVerifier(options: VerifierOptions): Identi
     }
   }
 
-  /** The identity is already proven, so a failed exchange does not fail the sign-in. */
+  /** The identity token is already verified, so a failed exchange does not fail the sign-in. */
   async function fetchRefreshToken({
     provider,
     authorizationCode,

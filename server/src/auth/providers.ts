@@ -25,7 +25,7 @@ export const PROVIDER_PROTOCOLS: Record<AuthProvider, ProviderProtocol> = {
   },
 };
 
-/** The addresses that the server itself calls. */
+/** The provider URLs that the server requests, as opposed to the browser. */
 export interface ProviderEndpoints {
   jwksUrls: Record<AuthProvider, string>;
   appleTokenUrl: string;

@@ -18,7 +18,7 @@ export interface AppStoreCredentials {
   privateKey: KeyObject;
 }
 
-export interface AppStoreOptions extends AppStoreCredentials {
+interface AppStoreOptions extends AppStoreCredentials {
   bundleId: string;
   baseUrls: Record<AppleEnvironment, string>;
   timeoutMs: number;

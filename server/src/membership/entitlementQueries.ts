@@ -2,7 +2,7 @@ import type { PoolClient } from 'pg';
 import type { Queryable } from '../db/pool.js';
 import type { PurchaseReference, PurchaseStatus } from './purchaseVerifier.js';
 
-/** A store's answer about one purchase. `checkedAt` is when the request was sent. */
+/** The result of one store request. `checkedAt` is when the request was sent. */
 export interface PurchaseCheck {
   reference: PurchaseReference;
   status: PurchaseStatus;
@@ -60,7 +60,7 @@ export async function updateEntitlementOwner(
   ]);
 }
 
-/** Leaves a row unchanged when it is replaced or holds the answer to a later request. */
+/** Leaves a row unchanged when its state is `replaced` or its checked_at is after `checkedAt`. */
 export async function upsertEntitlement(
   db: Queryable,
   userId: string,
@@ -103,7 +103,7 @@ export async function markPurchaseReplaced(
   );
 }
 
-/** Derives the membership from all of the user's entitlements. A paid one outranks a trial. */
+/** Derives the membership from all of the user's entitlements. `active` overrides `trial`. */
 export async function updateMembership(db: Queryable, userId: string, now: Date): Promise<void> {
   await db.query(
     `WITH summary AS (

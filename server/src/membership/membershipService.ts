@@ -24,7 +24,7 @@ async function verifyPurchase(
 ): Promise<StorePurchase> {
   const purchase = await purchaseVerifier.fetchPurchase(getPurchaseReference(request));
   // A transactionId can be guessed, so the caller must also know the purchase's appAccountToken.
-  // Both refusals share one message, which does not reveal whether the transactionId exists.
+  // Both failures share one message, which does not reveal whether the transactionId exists.
   if (
     !purchase ||
     (request.store === 'apple' && !purchase.hasAccountToken(request.appAccountToken))

@@ -1,3 +1,5 @@
+import type { MembershipState } from '../account/accountSchemas.js';
+
 export const MEMBERSHIP_PRODUCT_ID = 'relay_five_monthly';
 
 export type AppleEnvironment = 'Production' | 'Sandbox';
@@ -38,13 +40,13 @@ export interface StorePurchase {
   hasAccountToken(accountToken: string): boolean;
 }
 
-/** Both methods reject with a `serviceUnavailable` ApiError when the store gives no definite answer. */
+/** Both methods reject with a `serviceUnavailable` ApiError when the store request fails. */
 export interface PurchaseVerifier {
   /** Resolves to null when the store has no such subscription to this app's product. */
   fetchPurchase(reference: PurchaseReference): Promise<StorePurchase | null>;
   acknowledgePurchase(purchaseId: string): Promise<void>;
 }
 
-export function grantsMembership(state: PurchaseState): boolean {
+export function grantsMembership(state: PurchaseState | MembershipState): boolean {
   return state === 'trial' || state === 'active';
 }

@@ -16,7 +16,7 @@ const STORE_URLS = {
 /** A submission sends up to three store requests, and the app waits 15 s for its response. */
 const REQUEST_TIMEOUT_MS = 4500;
 
-export interface StorePurchaseVerifierOptions {
+interface StorePurchaseVerifierOptions {
   /** The iOS bundle id, which is also the Android package name. */
   applicationId: string;
   apple: AppStoreCredentials;
@@ -54,7 +54,7 @@ export function createStorePurchaseVerifier({
       reference.store === 'apple'
         ? fetchAppStorePurchase(appStoreOptions, reference)
         : googlePlay.fetchPurchase(reference),
-    // Only Google Play purchases need it. The app itself finishes an App Store transaction.
+    // Only Google Play requires an acknowledgement. The app finishes App Store transactions.
     acknowledgePurchase: (purchaseId) => googlePlay.acknowledgePurchase(purchaseId),
   };
 }

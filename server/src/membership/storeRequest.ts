@@ -21,16 +21,16 @@ export async function sendStoreRequest(
     const text = await response.text();
     return { serviceName, status, body: text ? JSON.parse(text) : null };
   } catch (cause) {
-    // The message of a JSON error quotes the body, which can repeat the URL.
+    // A JSON.parse error is not attached as the cause: it quotes the body, which can contain `url`.
     throw status
-      ? new ApiError('serviceUnavailable', `${serviceName} answered ${status} without a JSON body`)
-      : new ApiError('serviceUnavailable', `${serviceName} did not answer`, { cause });
+      ? new ApiError('serviceUnavailable', `${serviceName} returned ${status} without a JSON body`)
+      : new ApiError('serviceUnavailable', `${serviceName} did not respond`, { cause });
   }
 }
 
 export function assertSuccess({ serviceName, status }: StoreResponse): void {
   if (status >= 300) {
-    throw new ApiError('serviceUnavailable', `${serviceName} answered ${status}`);
+    throw new ApiError('serviceUnavailable', `${serviceName} returned ${status}`);
   }
 }
 

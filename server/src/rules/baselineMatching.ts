@@ -54,7 +54,7 @@ function removeNearestItem<Item>(buckets: BaselineBucket<Item>[], baselineTenths
   return items.pop()!;
 }
 
-/** Each item of the shorter list, in order, takes the nearest unmatched item of the other list. */
+/** Pairs each item of the shorter list, in order, with the other list's nearest unmatched item. */
 export function matchByNearestBaseline<Left extends HasBaseline, Right extends HasBaseline>(
   leftItems: readonly Left[],
   rightItems: readonly Right[],

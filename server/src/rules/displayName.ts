@@ -1,19 +1,20 @@
 const MIN_GRAPHEME_COUNT = 2;
 const MAX_GRAPHEME_COUNT = 24;
 
-/** The longest emoji has 10 code points. Far more is a stack of accents that covers other rows. */
+/** Allows the longest emoji (10 code points) but not combining marks that overflow the line. */
 const MAX_CODE_POINTS_PER_GRAPHEME = 16;
 
 /**
- * A control or bidirectional character is always a grapheme of its own, so this matches it. The
- * joiners in emoji and Persian words belong to a visible grapheme. U+2800 is the blank Braille cell.
+ * Matches a grapheme with no visible code point, such as a control or bidirectional character or
+ * the blank Braille cell U+2800. A joiner in an emoji or a Persian word does not match, because it
+ * is part of a visible grapheme.
  */
 const INVISIBLE_GRAPHEME_PATTERN =
   /^[\p{Cc}\p{Cf}\p{Z}\p{Mn}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
 
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
-export interface DisplayNameViolation {
+interface DisplayNameViolation {
   code: 'displayNameTooShort' | 'displayNameTooLong' | 'displayNameInvalidCharacter';
   message: string;
 }

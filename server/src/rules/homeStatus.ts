@@ -20,13 +20,12 @@ export interface MatchupPosition {
   opponentTotalTenths: number | null;
 }
 
-export interface HomeStatus {
+interface HomeStatus {
   kind: 'waitingForTeam' | 'noQualifyingRun' | 'improveBestRun' | 'closeGap' | 'protectLead';
   differenceTenths: number | null;
 }
 
-export type TeamNeed =
-  'fourthRunner' | 'moreRunners' | 'teammateRun' | 'sharedImprovement' | 'outOfReach';
+type TeamNeed = 'fourthRunner' | 'moreRunners' | 'teammateRun' | 'sharedImprovement' | 'outOfReach';
 
 /** `position` is null for a runner without a team. */
 export function calculateHomeStatus(position: MatchupPosition | null): HomeStatus {

@@ -6,8 +6,8 @@ import {
 } from './pairingCost.js';
 
 /**
- * Teams are paired within groups of neighbors, which keeps the cost linear in the team count.
- * Three weeks of history are too few to force a rematch among this many teams. It must be even.
+ * The sorted teams are paired within groups of this size, which keeps the running time linear in
+ * the team count. It must be even, and large enough that a pairing without a rematch exists.
  */
 const GROUP_SIZE = 10;
 

@@ -30,7 +30,7 @@ function calculateRematchCost(team: PairingTeam, opponent: PairingTeam): number 
   return hasMet ? REMATCH_COST : 0;
 }
 
-/** The cost of a matchup as `team` sees it. */
+/** The part of a matchup's cost that depends only on the history of `team`. */
 function calculateSideCost(team: PairingTeam, opponent: PairingTeam): number {
   const recency = getMatchupRecency(team, opponent);
   return (

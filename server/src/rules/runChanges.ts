@@ -25,14 +25,14 @@ function findFrozenRun(snapshot: RunSnapshot, runId: string): ScoredRun | undefi
 }
 
 /**
- * Copies are hidden when a stored one is. Frozen copies are ignored if there is a stored copy in an
- * open week: they cannot be unhidden, so they would undo the unhiding of that copy.
+ * Whether a stored run among `copies` is hidden. If one is stored in an open week, frozen copies
+ * are ignored: a frozen copy cannot be unhidden, so it would keep the others hidden permanently.
  */
 function areCopiesHidden(snapshot: RunSnapshot, copies: readonly RunRecord[]): boolean {
   const storedCopies = copies.flatMap((copy) => snapshot.runsById.get(copy.id) ?? []);
   const openCopies = storedCopies.filter((copy) => isInOpenWeek(snapshot, copy));
-  const decidingCopies = openCopies.length > 0 ? openCopies : storedCopies;
-  return decidingCopies.some((copy) => copy.status === 'hidden');
+  const relevantCopies = openCopies.length > 0 ? openCopies : storedCopies;
+  return relevantCopies.some((copy) => copy.status === 'hidden');
 }
 
 /**
@@ -80,7 +80,7 @@ function mergeRuns(snapshot: RunSnapshot, syncedRuns: readonly RunRecord[]): Run
 export function applySyncBatch(snapshot: RunSnapshot, batch: SyncBatch): ScoredRun[] {
   const deletedRunIds = new Set(batch.deletedRunIds.filter((id) => !findFrozenRun(snapshot, id)));
   return groupCopies(mergeRuns(snapshot, batch.runs)).flatMap((copies) => {
-    // Read before the deletions: a health store can edit a workout by replacing it with a new id,
+    // Evaluated before the deletions: a health store can edit a workout by replacing its id,
     // and the replacement of a hidden run stays hidden.
     const isHidden = areCopiesHidden(snapshot, copies);
     // Grouped again, because a deleted run may have been the only link between two others.

@@ -18,8 +18,9 @@ import { calculateTeamStanding, COUNTING_SCORE_COUNT, type WeeklyScore } from '.
 export const RECENT_RUN_DAY_COUNT = 30;
 /** Relative to the longest recent run. */
 const MAX_DISTANCE_PERCENT = 110;
-/** Both are relative to the run that a target is based on. */
+/** Relative to the distance of the run that a target is based on. */
 const MAX_EXTENSION_PERCENT = 125;
+/** Relative to the speed of the run that a target is based on. */
 const MAX_SPEED_PERCENT = 103;
 
 /** One mile at about 12:00/mi. 1.6 km would be too short to qualify. */
@@ -37,7 +38,7 @@ export interface RecentRuns {
   longestRun: RunMeasurement | null;
 }
 
-export interface RunTarget {
+interface RunTarget {
   kind:
     | 'farther'
     | 'faster'

@@ -13,7 +13,7 @@ export interface Week {
   state: WeekState;
 }
 
-export interface WeekStep {
+interface WeekStep {
   name: 'openWeek' | 'markWeekClosing' | 'closeWeek';
   weekId: WeekId;
   dueAt: Date;

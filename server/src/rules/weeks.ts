@@ -18,7 +18,7 @@ const CLOSE_DELAY_MS = 12 * millisecondsInHour;
 const SUNDAY = 0;
 const MONDAY = 1;
 
-/** TZDate is slow. There is at most one entry for each time zone and week. */
+/** Memoizes getRunDeadlineAt by weekId and time zone, because TZDate is slow. */
 const runDeadlinesMsByKey = new Map<string, number>();
 
 function formatIsoDate(timestampMs: number): string {

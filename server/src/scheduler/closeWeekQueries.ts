@@ -9,7 +9,7 @@ export interface RunnerBests extends WeeklyBests {
   userId: string;
 }
 
-export interface TeamBests {
+interface TeamBests {
   teamId: string;
   opponentTeamId: string | null;
   /** In slot order. */
