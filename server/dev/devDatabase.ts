@@ -51,8 +51,12 @@ export async function prepareDevDatabase(
   await migrateDatabase(databaseUrl, logger);
 }
 
-export async function eraseDevData(pool: pg.Pool): Promise<void> {
-  await assertOnlyDevUsers(pool);
+export async function truncateTables(pool: pg.Pool): Promise<void> {
   const tableNames = await listTableNames(pool);
   await pool.query(`TRUNCATE ${tableNames.map(pg.escapeIdentifier).join(', ')}`);
+}
+
+export async function eraseDevData(pool: pg.Pool): Promise<void> {
+  await assertOnlyDevUsers(pool);
+  await truncateTables(pool);
 }

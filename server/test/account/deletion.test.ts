@@ -11,7 +11,7 @@ import {
   WEEK_ID,
 } from '../league/leagueFixtures.js';
 import { submitGooglePurchase } from '../membership/entitlementRequests.js';
-import { createTestUser } from '../support/apiClient.js';
+import { createTestUser, deleteAccount } from '../support/apiClient.js';
 import { waitForBlockedConnections } from '../support/databaseProbes.js';
 import { findTablesContaining } from '../support/tableScan.js';
 import { clock, pool } from '../support/testServer.js';
@@ -35,7 +35,7 @@ describe('DELETE /me', () => {
       'weekly_scores',
     ]);
 
-    await member.api.delete('/me').expect(204);
+    await deleteAccount(member);
 
     expect(await findTablesContaining(member.id)).toEqual([]);
     expect(await findTablesContaining('Hares 0')).toEqual([]);
@@ -46,7 +46,7 @@ describe('DELETE /me', () => {
     const firstDevice = await createTestUser({ identityToken: 'same-subject' });
     const secondDevice = await createTestUser({ identityToken: 'same-subject' });
 
-    await firstDevice.api.delete('/me').expect(204);
+    await deleteAccount(firstDevice);
 
     const expectedResponse = { status: 401, body: { error: { code: 'accountDeleted' } } };
     expect(await firstDevice.api.get('/me')).toMatchObject(expectedResponse);
@@ -66,7 +66,7 @@ describe('DELETE /me', () => {
   it('shows a teammate an empty slot and a total without the user', async () => {
     const { member, team } = await createMatchup([150, 140], [130]);
 
-    await member.api.delete('/me').expect(204);
+    await deleteAccount(member);
 
     const matchup = await getMatchup(team.members[1]);
     expect(matchup.team.slots[0]).toBeNull();
@@ -76,7 +76,7 @@ describe('DELETE /me', () => {
   it('creates a new account at the next sign-in', async () => {
     const user = await createTestUser({ identityToken: 'same-subject' });
 
-    await user.api.delete('/me').expect(204);
+    await deleteAccount(user);
 
     expect((await createTestUser({ identityToken: 'same-subject' })).id).not.toBe(user.id);
   });
@@ -91,7 +91,7 @@ describe('DELETE /me', () => {
     const { member, team } = await createMatchup([150, 140], [200]);
     await endWeek();
 
-    await member.api.delete('/me').expect(204);
+    await deleteAccount(member);
 
     expect(await getMatchup(team.members[1])).toMatchObject({
       result: 'win',
@@ -105,7 +105,7 @@ describe('DELETE /me', () => {
 
     await runInTransaction(pool, async (client) => {
       await lockWeekExclusive(client, WEEK_ID);
-      pendingDeletion = Promise.resolve(member.api.delete('/me').expect(204));
+      pendingDeletion = deleteAccount(member);
       await waitForBlockedConnections();
       clock.setNow(getClosesAt(WEEK_ID));
     });

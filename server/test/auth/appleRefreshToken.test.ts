@@ -48,8 +48,8 @@ describe('signing in with Apple', () => {
     expect(await findTablesContaining(APPLE_REFRESH_TOKEN)).toEqual([]);
   });
 
-  it('succeeds when Apple refuses the code', async () => {
-    providerState.isAppleRefusing = true;
+  it('succeeds when Apple rejects the code', async () => {
+    providerState.shouldAppleReject = true;
 
     expect((await signInWithProvider('apple')).status).toBe(200);
   });
@@ -71,16 +71,16 @@ describe('DELETE /me', () => {
 
   it('revokes the earlier token when the latest code exchange failed', async () => {
     await signInWithProvider('apple');
-    providerState.isAppleRefusing = true;
+    providerState.shouldAppleReject = true;
 
     await deleteAccount(await signInWithProvider('apple'));
 
     expect(providerState.appleForms.revoke).toMatchObject([{ token: APPLE_REFRESH_TOKEN }]);
   });
 
-  it('deletes the user when Apple refuses the revocation', async () => {
+  it('deletes the user when Apple rejects the revocation', async () => {
     const signInResponse = await signInWithProvider('apple');
-    providerState.isAppleRefusing = true;
+    providerState.shouldAppleReject = true;
 
     await deleteAccount(signInResponse);
 

@@ -14,7 +14,7 @@ import {
   TOKEN_LIFETIME_SEC,
 } from './mockProviders.js';
 
-const REFUSAL = { status: 401, body: { error: { code: 'invalidIdentityToken' } } };
+const INVALID_TOKEN_RESPONSE = { status: 401, body: { error: { code: 'invalidIdentityToken' } } };
 const unpublishedKey = generateSigningKey();
 
 describe.each(['apple', 'google'])('POST /auth/session with %s', (provider) => {
@@ -47,48 +47,52 @@ describe.each(['apple', 'google'])('POST /auth/session with %s', (provider) => {
     ['no nonce', { nonce: undefined }],
     ['no subject', { sub: undefined }],
     ['no expiry', { exp: undefined }],
-  ])('refuses a token with %s', async (_description, claims) => {
-    expect(await signInWithProvider(provider, { claims })).toMatchObject(REFUSAL);
+  ])('rejects a token with %s', async (_description, claims) => {
+    expect(await signInWithProvider(provider, { claims })).toMatchObject(INVALID_TOKEN_RESPONSE);
   });
 
-  it('refuses an expired token', async () => {
+  it('rejects an expired token', async () => {
     const sessionRequest = await buildSessionRequest(provider);
     clock.setNow(addSeconds(clock.getNow(), TOKEN_LIFETIME_SEC + 60));
 
-    expect(await postSessionRequest(sessionRequest)).toMatchObject(REFUSAL);
+    expect(await postSessionRequest(sessionRequest)).toMatchObject(INVALID_TOKEN_RESPONSE);
   });
 
-  it('refuses a signature that does not match the published key', async () => {
+  it('rejects a signature that does not match the published key', async () => {
     const signingKey = { ...unpublishedKey, kid: signingKeys[provider].kid };
 
-    expect(await signInWithProvider(provider, { signingKey })).toMatchObject(REFUSAL);
+    expect(await signInWithProvider(provider, { signingKey })).toMatchObject(
+      INVALID_TOKEN_RESPONSE,
+    );
   });
 
-  it('refuses an unknown key id', async () => {
+  it('rejects an unknown key id', async () => {
     const response = await signInWithProvider(provider, { signingKey: unpublishedKey });
 
-    expect(response).toMatchObject(REFUSAL);
+    expect(response).toMatchObject(INVALID_TOKEN_RESPONSE);
   });
 
-  it('refuses an algorithm other than RS256', async () => {
-    expect(await signInWithProvider(provider, { algorithm: 'PS256' })).toMatchObject(REFUSAL);
+  it('rejects an algorithm other than RS256', async () => {
+    expect(await signInWithProvider(provider, { algorithm: 'PS256' })).toMatchObject(
+      INVALID_TOKEN_RESPONSE,
+    );
   });
 
-  it('refuses an unsigned token', async () => {
+  it('rejects an unsigned token', async () => {
     const identityToken = new UnsecuredJWT(buildClaims(provider, 'nonce')).encode();
 
     const response = await postSessionRequest({ provider, identityToken, nonce: 'nonce' });
 
-    expect(response).toMatchObject(REFUSAL);
+    expect(response).toMatchObject(INVALID_TOKEN_RESPONSE);
   });
 
-  it("refuses the token's own digest as the nonce", async () => {
+  it("rejects the token's own digest as the nonce", async () => {
     const sessionRequest = await buildSessionRequest(provider);
     const nonceDigest = buildClaims(provider, sessionRequest.nonce).nonce;
 
     const response = await postSessionRequest({ ...sessionRequest, nonce: nonceDigest });
 
-    expect(response).toMatchObject(REFUSAL);
+    expect(response).toMatchObject(INVALID_TOKEN_RESPONSE);
   });
 
   it('accepts only one of two concurrent requests with the same token', async () => {
@@ -151,7 +155,7 @@ describe('POST /auth/session', () => {
     '{"alg":"HS256"}',
     '{"alg":"RS256","kid":{}}',
     '{"alg":"RS256","crit":["unknown"]}',
-  ])('refuses a token with the header %s', async (header) => {
+  ])('rejects a token with the header %s', async (header) => {
     const identityToken = `${Buffer.from(header).toString('base64url')}.e30.c2lnbmF0dXJl`;
 
     const response = await postSessionRequest({
@@ -160,15 +164,15 @@ describe('POST /auth/session', () => {
       nonce: 'nonce',
     });
 
-    expect(response).toMatchObject(REFUSAL);
+    expect(response).toMatchObject(INVALID_TOKEN_RESPONSE);
   });
 
-  it("refuses Google's token as an Apple sign-in", async () => {
+  it("rejects Google's token as an Apple sign-in", async () => {
     const sessionRequest = await buildSessionRequest('google');
 
     const response = await postSessionRequest({ ...sessionRequest, provider: 'apple' });
 
-    expect(response).toMatchObject(REFUSAL);
+    expect(response).toMatchObject(INVALID_TOKEN_RESPONSE);
   });
 
   it('keeps the users of two providers separate when subject and email are equal', async () => {
@@ -181,7 +185,7 @@ describe('POST /auth/session', () => {
 });
 
 describe('deleteExpiredAuthRecords', () => {
-  it('still refuses a replay within the clock tolerance after the expiry', async () => {
+  it('still rejects a replay within the clock tolerance after the expiry', async () => {
     const sessionRequest = await buildSessionRequest('google');
     await postSessionRequest(sessionRequest).expect(200);
     clock.setNow(addSeconds(clock.getNow(), TOKEN_LIFETIME_SEC + 10));

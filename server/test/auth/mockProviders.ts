@@ -45,7 +45,7 @@ providerApp.get('/:provider/keys', (request, response) => {
 });
 providerApp.post('/apple/:endpoint', (request, response) => {
   providerState.appleForms[request.params.endpoint].push(request.body);
-  if (providerState.isAppleRefusing) {
+  if (providerState.shouldAppleReject) {
     response.status(400).json({ error: 'invalid_client' });
   } else if (request.params.endpoint === 'token') {
     response.json({ access_token: 'apple-access-token', refresh_token: APPLE_REFRESH_TOKEN });
@@ -95,7 +95,7 @@ beforeEach(() => {
   providerState = {
     publishedKeys: { apple: [signingKeys.apple], google: [signingKeys.google] },
     handleKeysRequest: null,
-    isAppleRefusing: false,
+    shouldAppleReject: false,
     appleForms: { token: [], revoke: [] },
   };
   const origin = `http://127.0.0.1:${providerServer.address().port}`;

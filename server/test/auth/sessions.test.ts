@@ -13,7 +13,7 @@ async function listSessions() {
 }
 
 describe('a session', () => {
-  it('is refused when its token is unknown', async () => {
+  it('is rejected when its token is unknown', async () => {
     const { body } = await createApiClient('unknown-token').get('/me');
 
     expect(body.error.code).toBe('unauthenticated');

@@ -12,6 +12,10 @@ describe('a dev server on a database that did not exist', () => {
 
   const createClient = () => supertest.agent(`http://127.0.0.1:${devServer.port}`);
 
+  async function resetDevData(scenario, now) {
+    await createClient().post('/dev/reset').send({ scenario, now }).expect(200);
+  }
+
   async function signInAsSeededRunner() {
     const { body } = await createClient()
       .post('/auth/session')
@@ -20,7 +24,7 @@ describe('a dev server on a database that did not exist', () => {
     return createClient().auth(body.sessionToken, { type: 'bearer' });
   }
 
-  async function insertForeignUser() {
+  async function insertNonDevUser() {
     const client = new pg.Client(databaseUrl);
     await client.connect();
     await client.query(
@@ -54,10 +58,7 @@ describe('a dev server on a database that did not exist', () => {
     '2027-03-14T23:50:00',
     '2028-01-01T09:00:00',
   ])('seeds a close matchup at %s', async (localTime) => {
-    await createClient()
-      .post('/dev/reset')
-      .send({ scenario: 'demo', now: new Date(localTime) })
-      .expect(200);
+    await resetDevData('demo', new Date(localTime));
     const api = await signInAsSeededRunner();
 
     const { body } = await api.get('/home');
@@ -65,7 +66,8 @@ describe('a dev server on a database that did not exist', () => {
     expect(body.status).toEqual({ kind: 'closeGap', pointDifference: 2.7 });
   });
 
-  it('closes the current week before it answers a clock change', async () => {
+  it('closes the current week before it responds to a clock change', async () => {
+    await resetDevData('demo', '2027-02-10T12:00:00Z');
     const api = await signInAsSeededRunner();
     const { body: home } = await api.get('/home');
 
@@ -84,9 +86,7 @@ describe('a dev server on a database that did not exist', () => {
   });
 
   it('keeps the current time when now is less than a minute in the past', async () => {
-    await createClient()
-      .post('/dev/reset')
-      .send({ scenario: 'empty', now: '2031-05-05T12:00:00Z' });
+    await resetDevData('empty', '2031-05-05T12:00:00Z');
 
     const { body } = await createClient().post('/dev/clock').send({ now: '2031-05-05T11:59:50Z' });
 
@@ -94,9 +94,7 @@ describe('a dev server on a database that did not exist', () => {
   });
 
   it('keeps the clock offset across a restart', async () => {
-    await createClient()
-      .post('/dev/reset')
-      .send({ scenario: 'empty', now: '2031-05-05T12:00:00Z' });
+    await resetDevData('empty', '2031-05-05T12:00:00Z');
 
     await devServer.stop();
     devServer = await startDevServer(databaseUrl, '127.0.0.1', 0);
@@ -104,16 +102,16 @@ describe('a dev server on a database that did not exist', () => {
     expect((await createClient().get('/dev/clock')).body.now).toMatch(/^2031-05-05T12/);
   });
 
-  it('refuses to reset a database that holds a foreign user', async () => {
-    await insertForeignUser();
+  it('does not reset a database that holds a non-dev user', async () => {
+    await insertNonDevUser();
 
     const { body } = await createClient().post('/dev/reset').send({ scenario: 'empty' });
 
     expect(body.error.message).toContain('users that the dev server did not create');
   });
 
-  it('refuses to start on a database that holds a foreign user', async () => {
-    await insertForeignUser();
+  it('does not start on a database that holds a non-dev user', async () => {
+    await insertNonDevUser();
 
     await expect(startDevServer(databaseUrl, '127.0.0.1', 0)).rejects.toThrow(
       'users that the dev server did not create',

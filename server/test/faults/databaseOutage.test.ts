@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../src/db/transaction.js';
 import { createApiClient, createTestMember } from '../support/apiClient.js';
-import { waitForBlockedConnections } from '../support/databaseProbes.js';
+import { terminateBlockedConnection } from '../support/databaseProbes.js';
 import { buildRun } from '../support/runFixtures.js';
 import { pool } from '../support/testServer.js';
 import { startDatabaseProxy } from './databaseProxy.js';
 import { startSyncLoad } from './syncLoad.js';
 
 describe('a database outage', () => {
-  it('gives 503 under load, then recovers with every acknowledged run', async () => {
+  it('causes 503 under load, then recovers with every acknowledged run', async () => {
     const members = await Promise.all(Array.from({ length: 16 }, () => createTestMember()));
     const proxy = await startDatabaseProxy();
     const load = startSyncLoad(members.map((member) => member.api));
@@ -30,7 +30,7 @@ describe('a database outage', () => {
     expect((await createApiClient().get('/health')).status).toBe(503);
   });
 
-  it('gives 503 when PostgreSQL terminates the connection during a transaction', async () => {
+  it('causes 503 when PostgreSQL terminates the connection during a transaction', async () => {
     const member = await createTestMember();
 
     const response = await runInTransaction(pool, async (client) => {
@@ -38,11 +38,7 @@ describe('a database outage', () => {
       const pendingSync = Promise.resolve(
         member.api.post('/runs/sync').send({ runs: [buildRun()] }),
       );
-      await waitForBlockedConnections();
-      await client.query(
-        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-         WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-      );
+      await terminateBlockedConnection();
       return pendingSync;
     });
 

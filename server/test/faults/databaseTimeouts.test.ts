@@ -37,7 +37,7 @@ describe('a connection that holds the week lock', () => {
     expect(await listWeeks(pool)).toEqual([{ id: WEEK_ID, state: 'final' }]);
   });
 
-  it('gives 503 to a sync that waits for longer than statementMs', async () => {
+  it('causes 503 for a sync that waits for longer than statementMs', async () => {
     const member = await createTestMember();
     await startDatabaseProxy({ statementMs: TIMEOUT_MS });
 
@@ -50,8 +50,8 @@ describe('a connection that holds the week lock', () => {
   });
 });
 
-describe('a database that stops answering', () => {
-  it('gives 503, and the next request succeeds on a new connection', async () => {
+describe('a database that stops responding', () => {
+  it('causes 503, and the next request succeeds on a new connection', async () => {
     const member = await createTestMember();
     const proxy = await startDatabaseProxy({ responseMs: TIMEOUT_MS });
     await member.api.get('/home').expect(200);
@@ -62,7 +62,7 @@ describe('a database that stops answering', () => {
     expect(responses.map((response) => response.status)).toEqual([503, 200]);
   });
 
-  it('gives 503 during a transaction, and its connection is discarded', async () => {
+  it('causes 503 during a transaction, and its connection is discarded', async () => {
     const member = await createTestMember();
     const proxy = await startDatabaseProxy({ responseMs: TIMEOUT_MS });
 

@@ -36,7 +36,7 @@ describe('the limit per user', () => {
     });
   });
 
-  it('admits the user again after Retry-After', async () => {
+  it('accepts the user again after Retry-After', async () => {
     const user = await createUserAtLimit();
     const { headers } = await user.api.get('/me').expect(429);
 

@@ -32,7 +32,7 @@ describe('the body size limit', () => {
     });
   });
 
-  it('admits a full batch with the longest ids and Chinese source names', async () => {
+  it('accepts a full batch with the longest ids and Chinese source names', async () => {
     const member = await createTestMember();
     const runs = buildRunSeries(200).map((run) => ({
       ...run,

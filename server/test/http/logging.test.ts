@@ -1,14 +1,14 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createLogger } from '../../src/logger.js';
 import { createApiClient, createTestMember } from '../support/apiClient.js';
+import { createRecordingLogger } from '../support/recordingLogger.js';
 import { buildRun, syncRuns } from '../support/runFixtures.js';
 import { configureApp, pool } from '../support/testServer.js';
 
-let logLines;
-const logger = createLogger('debug', { write: (line) => logLines.push(line) });
+let logger;
+let logEntries;
 
 beforeEach(() => {
-  logLines = [];
+  ({ logger, logEntries } = createRecordingLogger());
   configureApp({ logger });
 });
 
@@ -16,7 +16,7 @@ describe('the request log', () => {
   it('has the route pattern, the outcome and the request id of the response', async () => {
     const { body } = await createApiClient().get('/runs/workout-1');
 
-    expect(logLines.map((line) => JSON.parse(line))).toMatchObject([
+    expect(logEntries).toMatchObject([
       {
         requestId: body.error.requestId,
         method: 'GET',
@@ -32,9 +32,10 @@ describe('the request log', () => {
 
     await syncRuns(member, [buildRun({ avgHeartRate: 151.625 })]);
 
-    expect(logLines.join()).toContain('/runs/sync');
-    expect(logLines.join()).not.toContain(member.sessionToken);
-    expect(logLines.join()).not.toMatch(/Private Name|151\.625/);
+    const logText = JSON.stringify(logEntries);
+    expect(logText).toContain('/runs/sync');
+    expect(logText).not.toContain(member.sessionToken);
+    expect(logText).not.toMatch(/Private Name|151\.625/);
   });
 
   it.each([
@@ -48,7 +49,8 @@ describe('the request log', () => {
   ])('has no %s', async (_description, sendRequest) => {
     await sendRequest(createApiClient());
 
-    expect(logLines).toEqual([expect.not.stringContaining('secret')]);
+    expect(logEntries).toHaveLength(1);
+    expect(JSON.stringify(logEntries)).not.toContain('secret');
   });
 });
 
@@ -61,8 +63,8 @@ describe('a logged error', () => {
 
     logger.error({ err: databaseError }, 'query failed');
 
-    expect(JSON.parse(logLines[0]).err.code).toBe(expectedCode);
-    expect(logLines[0]).not.toContain('secret');
+    expect(logEntries[0].err.code).toBe(expectedCode);
+    expect(JSON.stringify(logEntries)).not.toContain('secret');
   });
 
   it('has the message and stack of its cause, but no other field', () => {
@@ -70,7 +72,7 @@ describe('a logged error', () => {
 
     logger.error({ err: new Error('outer', { cause }) }, 'request failed');
 
-    expect(JSON.parse(logLines[0]).err.cause).toEqual({
+    expect(logEntries[0].err.cause).toEqual({
       type: 'TypeError',
       message: 'inner',
       stack: expect.arrayContaining([expect.stringContaining('logging.test.ts')]),

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { deleteAccount } from '../support/apiClient.js';
 import { buildRun, syncRuns } from '../support/runFixtures.js';
 import {
   createMatchup,
@@ -45,7 +46,7 @@ describe('GET /matchup/:weekId for a final week', () => {
     const { member, team } = await createMatchup([150, 140], [200]);
     await finalizeWeek();
 
-    await team.members[1].api.delete('/me').expect(204);
+    await deleteAccount(team.members[1]);
 
     expect(await getMatchup(member)).toMatchObject({
       result: 'win',

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTestMember } from '../support/apiClient.js';
+import { createTestMember, setParticipationPaused } from '../support/apiClient.js';
 import { buildRun, syncRuns } from '../support/runFixtures.js';
 import { clock } from '../support/testServer.js';
 import {
@@ -113,7 +113,7 @@ describe('GET /home', () => {
   it('returns isParticipationPaused after the runner pauses', async () => {
     const member = await createTestMember();
 
-    await member.api.put('/me/participation').send({ isParticipationPaused: true }).expect(200);
+    await setParticipationPaused(member, true);
 
     expect((await getHome(member)).isParticipationPaused).toBe(true);
   });

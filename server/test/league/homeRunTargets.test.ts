@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { buildRun, syncRuns } from '../support/runFixtures.js';
+import { saveProfile } from '../support/apiClient.js';
+import { buildRun, hideRun, syncRuns } from '../support/runFixtures.js';
 import { createMatchup, getHome, syncEarlierBests, syncRunOnTime } from './leagueFixtures.js';
 
-/** The runner's 3.1 mi at 9:00/mi trails by 5.9. Only 3.7 mi or more at that pace takes the lead. */
+/** With 3.1 mi at 9:00/mi, the team trails by 5.9. The lead requires 3.7 mi at that pace. */
 async function createTrailingMember() {
   const { member } = await createMatchup([0], [148]);
   await syncRuns(member, [buildRun()]);
@@ -27,7 +28,7 @@ describe('runTargets of GET /home', () => {
     ['km', 'faster'],
   ])('takes the lead when a runner who uses %s runs the %s target', async (units, kind) => {
     const { member } = await createMatchup([0, 150], [144, 150]);
-    await member.api.put('/me').send({ displayName: 'Sam', units, timeZone: 'UTC' }).expect(200);
+    await saveProfile(member, { units });
     await syncRuns(member, [buildRun()]);
     const { runTargets } = await getHome(member);
     const { distanceMi, paceSecPerMi, pointGain } = runTargets.find(
@@ -56,7 +57,7 @@ describe('runTargets of GET /home', () => {
 
   it.each([
     ['more than 30 days old', { startAt: '2026-12-09T11:59:59Z' }],
-    ['typed in', { isManualEntry: true }],
+    ['a manual entry', { isManualEntry: true }],
     ['flagged', { durationSec: 2400, avgHeartRate: 70 }],
     ['outside the pace limits', { durationSec: 600 }],
   ])('ignores a long run that is %s', async (_description, overrides) => {
@@ -85,7 +86,7 @@ describe('runTargets of GET /home', () => {
     const longRun = buildLongRun();
     await syncRuns(member, [longRun]);
 
-    await member.api.post(`/runs/${longRun.id}/hide`).expect(200);
+    await hideRun(member, longRun.id);
 
     expect((await getHome(member)).runTargets).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../src/db/transaction.js';
+import { deleteAccount, saveProfile } from '../support/apiClient.js';
 import { waitForBlockedConnections } from '../support/databaseProbes.js';
 import { pool } from '../support/testServer.js';
 import {
@@ -21,10 +22,6 @@ async function countReports() {
 
 function listSlotNames(team) {
   return team.slots.filter((slot) => slot !== null).map((slot) => slot.displayName);
-}
-
-function saveDisplayName(member, displayName) {
-  return member.api.put('/me').send({ displayName, units: 'mi', timeZone: 'UTC' }).expect(200);
 }
 
 describe('POST /matchup/:weekId/reports', () => {
@@ -67,7 +64,7 @@ describe('POST /matchup/:weekId/reports', () => {
     const { member, opponent } = await createMatchup([0], [0]);
     await reportName(member, opponent, 0).expect(204);
 
-    await saveDisplayName(opponent.members[0], 'New Name');
+    await saveProfile(opponent.members[0], { displayName: 'New Name' });
 
     expect(listSlotNames((await getMatchup(member)).opponent)).toEqual(['New Name']);
   });
@@ -75,10 +72,10 @@ describe('POST /matchup/:weekId/reports', () => {
   it('masks a reported name again when the runner returns to it', async () => {
     const { member, opponent } = await createMatchup([0], [0]);
     await reportName(member, opponent, 0).expect(204);
-    await saveDisplayName(opponent.members[0], 'New Name');
+    await saveProfile(opponent.members[0], { displayName: 'New Name' });
     await reportName(member, opponent, 0).expect(204);
 
-    await saveDisplayName(opponent.members[0], 'Foxes 0');
+    await saveProfile(opponent.members[0], { displayName: 'Foxes 0' });
 
     expect(listSlotNames((await getMatchup(member)).opponent)).toEqual([null]);
   });
@@ -99,7 +96,7 @@ describe('POST /matchup/:weekId/reports', () => {
     const matchup = await createMatchup([0], [0]);
     await reportName(matchup.member, matchup.opponent, 0).expect(204);
 
-    await matchup[side].members[0].api.delete('/me').expect(204);
+    await deleteAccount(matchup[side].members[0]);
 
     expect(await countReports()).toBe(0);
   });

@@ -101,7 +101,7 @@ describe('PUT /me/entitlement with an App Store purchase', () => {
     expect(body.membershipState).toBe('active');
   });
 
-  it('verifies a Sandbox purchase while Production answers 401', async () => {
+  it('verifies a Sandbox purchase while Production returns 401', async () => {
     const user = await createPurchaser();
     interceptStoreRequests('/Production/', (_request, response) => response.status(401).end());
 
@@ -140,7 +140,7 @@ describe('PUT /me/entitlement with an App Store purchase', () => {
     ['an HTML 404', (response) => response.status(404).send('<h1>Not found</h1>')],
     ['an unexpected body', (response) => response.json({})],
     ['a closed connection', (response) => response.socket.destroy()],
-  ])('returns 503 when the store answers with %s', async (_description, sendResponse) => {
+  ])('returns 503 when the store responds with %s', async (_description, sendResponse) => {
     const user = await createPurchaser();
     interceptStoreRequests('/inApps/', (_request, response) => sendResponse(response));
 

@@ -13,7 +13,7 @@ describe('the fake purchase verifier', () => {
     expect(body.membershipState).toBe(state);
   });
 
-  it.each(['trial', 'trial:', 'paid:1'])('refuses the token %s', async (purchaseToken) => {
+  it.each(['trial', 'trial:', 'paid:1'])('rejects the token %s', async (purchaseToken) => {
     const user = await createTestUser();
 
     const response = await submitGooglePurchase(user, purchaseToken);

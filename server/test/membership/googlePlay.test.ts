@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createLogger } from '../../src/logger.js';
+import { createRecordingLogger } from '../support/recordingLogger.js';
 import { clock } from '../support/testServer.js';
 import { getMembershipState, submitGooglePurchase } from './entitlementRequests.js';
 import {
@@ -83,7 +83,7 @@ describe('PUT /me/entitlement with a Google Play purchase', () => {
     [503, 401, 'missing permissions'],
     [503, 403, 'an exhausted quota'],
     [503, 500, 'an outage'],
-  ])('returns %i when the store answers %i for %s', async (expectedStatus, storeStatus) => {
+  ])('returns %i when the store returns %i for %s', async (expectedStatus, storeStatus) => {
     interceptStoreRequests('/subscriptionsv2/', (_request, response) =>
       sendGoogleError(response, storeStatus),
     );
@@ -114,18 +114,16 @@ describe('PUT /me/entitlement with a Google Play purchase', () => {
   });
 
   it('keeps the purchaseToken out of the log when an error page repeats it', async () => {
-    const logLines = [];
-    configureStoreVerifier({
-      logger: createLogger('trace', { write: (line) => logLines.push(line) }),
-    });
+    const { logger, logEntries } = createRecordingLogger();
+    configureStoreVerifier({ logger });
     interceptStoreRequests('/subscriptionsv2/', (_request, response) =>
       response.status(502).send('proof-123'),
     );
 
     await submitGooglePurchase(await createPurchaser(), 'proof-123');
 
-    expect(logLines.join()).toContain('answered 502');
-    expect(logLines.join()).not.toContain('proof-123');
+    expect(JSON.stringify(logEntries)).toContain('returned 502');
+    expect(JSON.stringify(logEntries)).not.toContain('proof-123');
   });
 });
 
@@ -147,7 +145,7 @@ describe("the service account's access token", () => {
     expect(stores.expiryMsByAccessToken.size).toBe(2);
   });
 
-  it('causes 503 when Google refuses to issue it', async () => {
+  it('causes 503 when Google rejects the token request', async () => {
     interceptStoreRequests('/token', (_request, response) =>
       response.status(400).json({ error: 'invalid_grant' }),
     );

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { deleteAccount } from '../support/apiClient.js';
 import { clock } from '../support/testServer.js';
 import { getMembership, getMembershipState, submitGooglePurchase } from './entitlementRequests.js';
 import {
@@ -82,7 +83,7 @@ describe('purchase ownership', () => {
     "returns %i for a deleted account's purchase when isRestore is %s",
     async (expectedStatus, isRestore) => {
       const owner = await createGoogleSubscriber();
-      await owner.api.delete('/me').expect(204);
+      await deleteAccount(owner);
 
       const response = await submitGooglePurchase(await createPurchaser(), owner.purchaseToken, {
         isRestore,

@@ -31,7 +31,7 @@ function failStatusRequests(status, pathPart = STATUS_PATH) {
   interceptStoreRequests(pathPart, (_request, response) => sendGoogleError(response, status));
 }
 
-/** Runs `action` while the next status request is in flight, then answers with `subscription`. */
+/** Runs `action` while the next status request is in flight, then responds with `subscription`. */
 function runDuringNextStatusRequest(action, subscription) {
   interceptStoreRequests(STATUS_PATH, async (_request, response) => {
     removeStoreInterceptor();
@@ -95,7 +95,7 @@ describe('recheckDueEntitlements', () => {
 
 describe('a failed recheck', () => {
   it.each([401, 429, 500, 503])(
-    'keeps a member past expiresAt while the store answers %i',
+    'keeps a member past expiresAt while the store returns %i',
     async (status) => {
       const user = await createGoogleSubscriber();
       failStatusRequests(status);
@@ -129,7 +129,7 @@ describe('a failed recheck', () => {
   });
 });
 
-describe('a recheck of a purchase that the store no longer knows', () => {
+describe('a recheck of a purchase that the store has deleted', () => {
   it.each([
     ['keeps the membership before expiresAt', NEXT_DAY, 'active'],
     ['ends the membership at expiresAt', EXPIRES_AT, 'expired'],

@@ -21,7 +21,7 @@ beforeAll(async () => {
 beforeEach(() => clock.setNow(Date.now()));
 
 describe('the built server', () => {
-  it('answers the health check', async () => {
+  it('returns 200 for GET /health', async () => {
     const server = await startServerProcess([MAIN_SCRIPT]);
 
     expect((await server.createApiClient().get('/health')).status).toBe(200);
@@ -35,7 +35,7 @@ describe('the built server', () => {
     expect((await pool.query('SELECT FROM weeks')).rowCount).toBeGreaterThan(0);
   });
 
-  it('refuses a dev token', async () => {
+  it('rejects a dev token', async () => {
     const server = await startServerProcess([MAIN_SCRIPT]);
 
     const { body } = await server

@@ -62,7 +62,7 @@ describe.each([CLOSES_AT, '2027-02-08T12:00:00Z'])(
       ['an edit that moves its start into an open week', buildRun({ id: run.id, startAt: now })],
       ['a preferred copy', buildRun({ avgHeartRate: 150 })],
       ['a better run', buildRun({ startAt: '2027-01-07T07:00:00Z', distanceMi: 4 })],
-    ])('is unchanged by the sync of %s', async (_, syncedRun) => {
+    ])('is unchanged by the sync of %s', async (_description, syncedRun) => {
       await syncRuns(member, [syncedRun]);
 
       expect(await getRun(member, run.id)).toEqual(storedRun);

@@ -28,7 +28,7 @@ describe('two copies of a run', () => {
     ['first', [[watchCopy], [phoneCopy]]],
     ['last', [[phoneCopy], [watchCopy]]],
     ['in the same batch', [[phoneCopy, watchCopy]]],
-  ])('counts the preferred copy when it arrives %s', async (_, batches) => {
+  ])('counts the preferred copy when it arrives %s', async (_description, batches) => {
     for (const batch of batches) {
       await syncRuns(member, batch);
     }

@@ -1,6 +1,6 @@
 import { addHours, subSeconds } from 'date-fns';
 import { describe, expect, it } from 'vitest';
-import { createTestMember } from '../support/apiClient.js';
+import { createTestMember, saveProfile } from '../support/apiClient.js';
 import { buildRun, listRuns, syncRuns } from '../support/runFixtures.js';
 import { clock } from '../support/testServer.js';
 
@@ -12,7 +12,7 @@ describe.each([
   ['daylight saving ends in Auckland', '2027-03-29', '2027-04-05', '+12:00', '-07:00'],
   ['daylight saving starts in Auckland', '2027-09-20', '2027-09-27', '+13:00', '-07:00'],
   ['daylight saving ends in Los Angeles', '2027-11-01', '2027-11-08', '+13:00', '-08:00'],
-])('when %s', (_, sundayWeekId, mondayWeekId, aucklandOffset, losAngelesOffset) => {
+])('when %s', (_description, sundayWeekId, mondayWeekId, aucklandOffset, losAngelesOffset) => {
   describe.each([
     ['Pacific/Kiritimati', '+14:00'],
     ['Pacific/Auckland', aucklandOffset],
@@ -25,14 +25,19 @@ describe.each([
     it.each([
       ['Sunday 23:59:59', sundayWeekId, subSeconds(mondayStartsAt, 1)],
       ['Monday 00:00:00', mondayWeekId, mondayStartsAt],
-    ])('counts a run that starts on %s in the week %s', async (_, expectedWeekId, startAt) => {
-      clock.setNow(addHours(mondayStartsAt, 1));
-      const member = await createTestMember({ timeZone });
+    ])(
+      'counts a run that starts on %s in the week %s',
+      async (_description, expectedWeekId, startAt) => {
+        clock.setNow(addHours(mondayStartsAt, 1));
+        const member = await createTestMember({ timeZone });
 
-      await syncRuns(member, [buildRun({ startAt: startAt.toISOString() })]);
+        await syncRuns(member, [buildRun({ startAt: startAt.toISOString() })]);
 
-      expect(await listRuns(member)).toMatchObject([{ weekId: expectedWeekId, status: 'counted' }]);
-    });
+        expect(await listRuns(member)).toMatchObject([
+          { weekId: expectedWeekId, status: 'counted' },
+        ]);
+      },
+    );
   });
 });
 
@@ -48,8 +53,7 @@ describe('a stored weekId', () => {
 
   it('is kept when the run is edited after a time-zone change', async () => {
     const member = await createMemberWithSundayRun();
-    const profile = { displayName: 'Test Runner', units: 'mi', timeZone: 'Pacific/Auckland' };
-    await member.api.put('/me').send(profile).expect(200);
+    await saveProfile(member, { timeZone: 'Pacific/Auckland' });
 
     await syncRuns(member, [{ ...sundayRun, distanceMi: 3.2 }]);
 

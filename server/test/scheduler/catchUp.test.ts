@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { truncateTables } from '../../dev/devDatabase.js';
 import { syncEarlierBests, syncRawScore } from '../league/leagueFixtures.js';
 import { setMembershipState } from '../support/apiClient.js';
-import { clock, configureApp, truncateTables } from '../support/testServer.js';
-import { createRecordingLogger } from './logFixtures.js';
+import { createRecordingLogger } from '../support/recordingLogger.js';
+import { clock, configureApp, pool } from '../support/testServer.js';
 import {
   createMembers,
   findSlot,
@@ -39,7 +40,7 @@ async function simulateMonth({ hasDowntime }) {
 describe('runDueSteps after three weeks of downtime', () => {
   it('reaches the same results for the weeks that were already open', async () => {
     const expectedResults = await simulateMonth({ hasDowntime: false });
-    await truncateTables();
+    await truncateTables(pool);
 
     const results = await simulateMonth({ hasDowntime: true });
 

@@ -3,11 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { getClosesAt } from '../../src/rules/weeks.js';
 import { closeWeek, markWeekClosing } from '../../src/scheduler/closeWeek.js';
 import { getMatchup, syncEarlierBests, syncRawScore } from '../league/leagueFixtures.js';
-import { createTestMember, setMembershipState } from '../support/apiClient.js';
+import { createTestMember, deleteAccount, setMembershipState } from '../support/apiClient.js';
 import { buildRun, listRuns, syncRuns } from '../support/runFixtures.js';
 import { clock, dependencies } from '../support/testServer.js';
 import {
-  deleteAccount,
   findWeeklyScore,
   getWeekStates,
   listMatchups,

@@ -4,12 +4,15 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createPool } from '../../src/db/pool.js';
 import { getClosesAt, getOpensAt } from '../../src/rules/weeks.js';
 import { runDueSteps } from '../../src/scheduler/scheduler.js';
-import { waitForBlockedConnections } from '../support/databaseProbes.js';
+import { deleteAccount } from '../support/apiClient.js';
+import {
+  terminateBlockedConnection,
+  waitForBlockedConnections,
+} from '../support/databaseProbes.js';
+import { createRecordingLogger } from '../support/recordingLogger.js';
 import { buildRun, listRuns, syncRuns } from '../support/runFixtures.js';
 import { clock, databaseUrl, dependencies, pool } from '../support/testServer.js';
-import { createRecordingLogger } from './logFixtures.js';
 import {
-  deleteAccount,
   findWeeklyScore,
   getWeekStates,
   listMatchups,
@@ -33,7 +36,7 @@ async function runStepsInOtherProcess(logger = dependencies.logger) {
   }
 }
 
-/** Suspends every transaction at its first write to the table, until the result is called. */
+/** Blocks every write to `tableName` until the returned function is called. */
 async function blockWrites(tableName) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
@@ -150,11 +153,7 @@ describe('a terminated connection', () => {
     await runStepsAt(subSeconds(dueAt, 1));
     const unblockWrites = await blockWrites('matchups');
     const stepFailure = expect(runStepsAt(dueAt)).rejects.toThrow(/terminat/);
-    await waitForBlockedConnections(1);
-    await pool.query(
-      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
+    await terminateBlockedConnection();
     await stepFailure;
     await unblockWrites();
   }

@@ -1,13 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import { getHome, getMatchup, syncEarlierBests, syncRawScore } from '../league/leagueFixtures.js';
-import { createTestMember, setMembershipState } from '../support/apiClient.js';
 import {
+  createTestMember,
   deleteAccount,
+  setMembershipState,
+  setParticipationPaused,
+} from '../support/apiClient.js';
+import {
   findSlot,
   RESHUFFLE_WEEK,
   runStepsAtClose,
   runStepsAtOpen,
-  setParticipationPaused,
   startLeague,
   WEEK_1,
   WEEK_2,

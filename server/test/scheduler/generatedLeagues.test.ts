@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { truncateTables } from '../../dev/devDatabase.js';
 import { RUNNER_BATCH_SIZE, TEAM_BATCH_SIZE } from '../../src/scheduler/batches.js';
 import { calculateMinRematchCount, countRematches } from '../rules/pairingFixtures.js';
-import { pool, truncateTables } from '../support/testServer.js';
+import { pool } from '../support/testServer.js';
 import {
   listMatchups,
   listSlots,
@@ -61,7 +62,7 @@ async function assertEveryLeague(userArbitrary, { minLength, maxLength }, assert
   const leagues = fc.array(userArbitrary, { minLength, maxLength, size: 'max' });
   await fc.assert(
     fc.asyncProperty(leagues, async (league) => {
-      await truncateTables();
+      await truncateTables(pool);
       const users = await insertUsers(league, PREVIOUS_MONTH_WEEK_ID);
       await runStepsAtOpen(PREVIOUS_MONTH_WEEK_ID);
       await runStepsAtOpen(MONTH_WEEK_IDS.at(-1));

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { startRecurringJob } from '../../src/scheduler/recurringJob.js';
-import { createRecordingLogger } from './logFixtures.js';
+import { createRecordingLogger } from '../support/recordingLogger.js';
 
 const INTERVAL_MS = 1000;
 const SLOW_RUN_DURATION_MS = 10 * INTERVAL_MS;

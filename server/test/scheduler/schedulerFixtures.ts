@@ -56,14 +56,6 @@ export async function startLeagueWithScores(rawScores, weekId = WEEK_1) {
   return members;
 }
 
-export async function setParticipationPaused(member, isParticipationPaused) {
-  await member.api.put('/me/participation').send({ isParticipationPaused }).expect(200);
-}
-
-export async function deleteAccount(member) {
-  await member.api.delete('/me').expect(204);
-}
-
 export async function getWeekStates() {
   const { rows } = await pool.query('SELECT id, state FROM weeks');
   return Object.fromEntries(rows.map((week) => [week.id, week.state]));

@@ -3,14 +3,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addWeeks } from '../../src/rules/weeks.js';
 import { syncRawScore } from '../league/leagueFixtures.js';
-import { setMembershipState } from '../support/apiClient.js';
+import { deleteAccount, setMembershipState, setParticipationPaused } from '../support/apiClient.js';
 import { buildRun, syncRuns } from '../support/runFixtures.js';
 import {
   createMembers,
-  deleteAccount,
   listMatchups,
   runStepsAtClose,
-  setParticipationPaused,
   startLeague,
   WEEK_1,
 } from './schedulerFixtures.js';

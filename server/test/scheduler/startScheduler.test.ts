@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { getClosesAt } from '../../src/rules/weeks.js';
 import { startScheduler } from '../../src/scheduler/scheduler.js';
+import { submitGooglePurchase } from '../membership/entitlementRequests.js';
 import { createTestUser } from '../support/apiClient.js';
 import { clock, dependencies, pool } from '../support/testServer.js';
 import { getWeekStates, startLeague, WEEK_1 } from './schedulerFixtures.js';
@@ -9,10 +10,7 @@ const AFTER_TRIAL_END = '2027-03-20T00:00:00Z';
 
 async function createTrialUser() {
   const user = await createTestUser();
-  await user.api
-    .put('/me/entitlement')
-    .send({ store: 'google', purchaseToken: `trial:${user.id}` })
-    .expect(200);
+  await submitGooglePurchase(user, `trial:${user.id}`).expect(200);
   return user;
 }
 
@@ -50,7 +48,7 @@ describe('startScheduler', () => {
     expect((await pool.query('SELECT FROM sessions')).rowCount).toBe(0);
   });
 
-  it('closes a week while a store request is unanswered', async () => {
+  it('closes a week while a store request is pending', async () => {
     await startLeague(1);
     await createTrialUser();
     clock.setNow(AFTER_TRIAL_END);

@@ -30,13 +30,25 @@ export async function setMembershipState(user, membershipState) {
   ]);
 }
 
+export async function saveProfile(user, overrides) {
+  await user.api
+    .put('/me')
+    .send({ displayName: 'Test Runner', units: 'mi', timeZone: 'UTC', ...overrides })
+    .expect(200);
+}
+
+export async function setParticipationPaused(user, isParticipationPaused) {
+  await user.api.put('/me/participation').send({ isParticipationPaused }).expect(200);
+}
+
+export async function deleteAccount(user) {
+  await user.api.delete('/me').expect(204);
+}
+
 /** Creates a user with a saved profile and an active membership that begins now. */
 export async function createTestMember(profile = {}) {
   const user = await createTestUser();
-  await user.api
-    .put('/me')
-    .send({ displayName: 'Test Runner', units: 'mi', timeZone: 'UTC', ...profile })
-    .expect(200);
+  await saveProfile(user, profile);
   await setMembershipState(user, 'active');
   return user;
 }

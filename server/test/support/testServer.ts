@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createDatabase, dropDatabase, generateTestDatabaseUrl } from '../../dev/databaseAdmin.js';
+import { truncateTables } from '../../dev/devDatabase.js';
 import { devSettings } from '../../dev/devSettings.js';
 import { fakeIdentityVerifier } from '../../dev/fakeIdentityVerifier.js';
 import { createFakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
@@ -44,20 +45,13 @@ export function configureApp(overrides: Partial<Dependencies> = {}) {
   app = createApp(dependencies);
 }
 
-export async function truncateTables() {
-  const { rows } = await pool.query(
-    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`,
-  );
-  await pool.query(`TRUNCATE ${rows.map((row) => row.tablename).join(', ')}`);
-}
-
 beforeAll(async () => {
   await createDatabase(databaseUrl, inject('templateDatabaseName'));
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
 });
 
 beforeEach(async () => {
-  await truncateTables();
+  await truncateTables(pool);
   clock.setNow(DEFAULT_NOW);
   configureApp();
 });
