@@ -70,7 +70,7 @@ describe('findPreferredCopy', () => {
     ['a copy with a heart rate', { avgHeartRate: 70, startOffsetSec: 5 }, {}],
     ['the earlier start', { id: 'b' }, { id: 'a', startOffsetSec: 5 }],
     ['the lower id', { id: 'a' }, { id: 'b', distanceMi: 3.2 }],
-  ])('prefers %s', (_, preferredFields, otherFields) => {
+  ])('prefers %s', (_description, preferredFields, otherFields) => {
     const preferredCopy = buildRunRecord(preferredFields);
     const otherCopy = buildRunRecord(otherFields);
 

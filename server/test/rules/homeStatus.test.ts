@@ -40,7 +40,7 @@ describe('calculateHomeStatus', () => {
     expect(calculateHomeStatus(position).differenceTenths).toBe(51);
   });
 
-  it('asks for a tenth of a point from the last of five equal scorers', () => {
+  it('returns differenceTenths 1 for the last of five equal scorers', () => {
     const standing = calculateTeamStanding(
       [false, false, false, false, true].map((isSelf) => ({
         isSelf,

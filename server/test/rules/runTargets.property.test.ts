@@ -135,7 +135,7 @@ describe('calculateRunTargets over generated matchups', () => {
     });
   });
 
-  it('promises the exact gain of the slower rounding, and no more than that of the faster', () => {
+  it('reports the gain of the slower rounding, which is at most that of the faster', () => {
     assertForEveryTarget(({ scenario, target, fasterRun, slowerRun }) => {
       expect(scenario.calculateOutcome(slowerRun).gainTenths).toBe(target.gainTenths);
       expect(scenario.calculateOutcome(fasterRun).gainTenths).toBeGreaterThanOrEqual(
@@ -144,7 +144,7 @@ describe('calculateRunTargets over generated matchups', () => {
     });
   });
 
-  it('promises the lead exactly when both roundings take it', () => {
+  it('sets takesLead exactly when both roundings take the lead', () => {
     assertForEveryTarget(({ scenario, target, fasterRun, slowerRun }) => {
       const outcomes = [fasterRun, slowerRun].map(scenario.calculateOutcome);
       expect(target.takesLead).toBe(outcomes.every((outcome) => outcome.takesLead));

@@ -176,7 +176,7 @@ describe("calculateRunTargets before the week's first run", () => {
     expect(listKinds(targets)).toEqual(['usual', 'fartherThanUsual', 'fasterThanUsual']);
   });
 
-  it('does not promise the lead to a team that already has it', () => {
+  it('does not set takesLead for a team that already leads', () => {
     const position = buildPosition([0, 1500], 1000, EARLIER_BESTS_TENTHS);
 
     const targets = calculateRunTargets(position, RECENT_RUNS, 'mi');
@@ -184,7 +184,7 @@ describe("calculateRunTargets before the week's first run", () => {
     expect(targets).toMatchObject([{ kind: 'usual', takesLead: false }]);
   });
 
-  it('promises only the excess over the fourth score when four runs are in', () => {
+  it('reports the excess over the fourth score as the gain when four runners have run', () => {
     const position = buildPosition([0, 2000, 2000, 2000, 1800], null, EARLIER_BESTS_TENTHS);
 
     expect(calculateRunTargets(position, RECENT_RUNS, 'mi')).toMatchObject([{ gainTenths: 91 }]);
