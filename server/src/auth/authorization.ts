@@ -2,13 +2,12 @@ import type { RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/apiError.js';
 import type { Access } from '../http/route.js';
-import type { SessionLoader } from './sessionLoader.js';
+import { grantsMembership } from '../membership/purchaseVerifier.js';
 import { resumeSession } from './sessionService.js';
 
 /** Enforces a route's access level and stores the caller's session in `response.locals`. */
 export function createAuthorizer(
   dependencies: Pick<Dependencies, 'pool' | 'clock'>,
-  sessionLoader: SessionLoader,
   access: Exclude<Access, 'public'>,
 ): RequestHandler {
   return async (request, response, next) => {
@@ -16,9 +15,9 @@ export function createAuthorizer(
     if (!sessionToken) {
       throw new ApiError('unauthenticated', 'The Authorization header must have a Bearer token');
     }
-    const session = await resumeSession(dependencies, sessionLoader, sessionToken);
+    const session = await resumeSession(dependencies, sessionToken);
     const { membershipState } = session;
-    if (access === 'member' && membershipState !== 'trial' && membershipState !== 'active') {
+    if (access === 'member' && !grantsMembership(membershipState)) {
       throw new ApiError(
         'membershipRequired',
         `membershipState must be trial or active, but is ${membershipState}`,

@@ -1,9 +1,10 @@
+import type { Pool } from 'pg';
 import type { MembershipState, Units } from '../account/accountSchemas.js';
-import { queryJsonRows } from '../db/jsonRows.js';
+import { defineBatchedQuery } from '../db/batchedQuery.js';
 import type { Queryable } from '../db/pool.js';
 import type { WeekId } from '../rules/weeks.js';
 
-/** A session with the user fields that most routes need, so that they cost no further query. */
+/** A session with the user fields that most routes need, which saves each route a query. */
 export interface Session {
   tokenHash: string;
   expiresAt: Date;
@@ -26,28 +27,21 @@ export async function insertSession(
   ]);
 }
 
-/** Returns one entry for each of `tokenHashes`, which is undefined for an unknown token. */
-export async function findSessions(
-  db: Queryable,
-  tokenHashes: readonly string[],
-): Promise<(Session | undefined)[]> {
-  // The subquery hides the array's length, for which PostgreSQL would plan each call again.
-  const rows = await queryJsonRows<Session>(db, {
-    name: 'findSessions',
-    text: `SELECT token_hash AS "tokenHash", expires_at AS "expiresAt",
-                  user_id AS "userId", units, time_zone AS "timeZone",
-                  membership_state AS "membershipState",
-                  is_participation_paused AS "isParticipationPaused",
-                  dismissed_recap_week_id AS "dismissedRecapWeekId"
-           FROM sessions JOIN users ON users.id = sessions.user_id
-           WHERE token_hash = ANY (ARRAY(SELECT unnest($1::text[])))`,
-    values: [tokenHashes],
-  });
-  const rowsByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
-  return tokenHashes.map((tokenHash) => {
-    const row = rowsByTokenHash.get(tokenHash);
-    return row && { ...row, expiresAt: new Date(row.expiresAt) };
-  });
+const selectSession = defineBatchedQuery<{ tokenHash: string }, Session>({
+  name: 'selectSession',
+  inputTypes: { tokenHash: 'text' },
+  text: `SELECT token_hash AS "tokenHash", expires_at AS "expiresAt",
+                user_id AS "userId", units, time_zone AS "timeZone",
+                membership_state AS "membershipState",
+                is_participation_paused AS "isParticipationPaused",
+                dismissed_recap_week_id AS "dismissedRecapWeekId"
+         FROM sessions JOIN users ON users.id = sessions.user_id
+         WHERE token_hash = input."tokenHash"`,
+});
+
+export async function findSession(pool: Pool, tokenHash: string): Promise<Session | undefined> {
+  const [row] = await selectSession(pool, { tokenHash });
+  return row && { ...row, expiresAt: new Date(row.expiresAt) };
 }
 
 export async function isSessionOfDeletedUser(db: Queryable, tokenHash: string): Promise<boolean> {

@@ -6,8 +6,8 @@ import { runInTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/apiError.js';
 import type { SessionRequest, SessionResponse } from './authSchemas.js';
-import type { SessionLoader } from './sessionLoader.js';
 import {
+  findSession,
   insertSession,
   isSessionOfDeletedUser,
   updateSessionExpiry,
@@ -53,11 +53,10 @@ export async function createSession(
 /** Returns the unexpired session of `sessionToken` and extends its lifetime, or throws a 401. */
 export async function resumeSession(
   { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
-  sessionLoader: SessionLoader,
   sessionToken: string,
 ): Promise<Session> {
   const tokenHash = hashSessionToken(sessionToken);
-  const session = await sessionLoader.load(tokenHash);
+  const session = await findSession(pool, tokenHash);
   if (!session && (await isSessionOfDeletedUser(pool, tokenHash))) {
     throw new ApiError('accountDeleted', 'The account of this session has been deleted');
   }

@@ -42,8 +42,12 @@ export function createPool(
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: timeouts.stalledTransactionMs,
-    // A session that is blocked while sending a large result is not idle.
-    options: `-c tcp_user_timeout=${timeouts.stalledTransactionMs}`,
+    options: [
+      // A session that is blocked while sending a large result is not idle.
+      `-c tcp_user_timeout=${timeouts.stalledTransactionMs}`,
+      // The planner assumes 100 inputs for a batched query, and could compile it on every call.
+      '-c jit=off',
+    ].join(' '),
     statement_timeout: timeouts.statementMs,
     query_timeout: timeouts.responseMs,
     types,

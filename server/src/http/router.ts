@@ -1,6 +1,5 @@
 import express, { type Express } from 'express';
 import { createAuthorizer } from '../auth/authorization.js';
-import { createSessionLoader } from '../auth/sessionLoader.js';
 import type { Dependencies } from '../dependencies.js';
 import { createUserRateLimiter } from './rateLimiters.js';
 import type { Route } from './route.js';
@@ -12,13 +11,12 @@ export function registerApiRoutes(
   routes: readonly Route[],
   dependencies: Dependencies,
 ): void {
-  const sessionLoader = createSessionLoader(dependencies.pool);
   const limitUserRate = createUserRateLimiter(dependencies.settings.rateLimits);
   const parseJsonBody = express.json({ limit: MAX_BODY_SIZE });
   for (const route of routes) {
     const middleware = [];
     if (route.access !== 'public') {
-      middleware.push(createAuthorizer(dependencies, sessionLoader, route.access), limitUserRate);
+      middleware.push(createAuthorizer(dependencies, route.access), limitUserRate);
     }
     if (route.body) {
       middleware.push(parseJsonBody);

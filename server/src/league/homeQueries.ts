@@ -1,5 +1,4 @@
-import { queryJsonRows } from '../db/jsonRows.js';
-import type { Queryable } from '../db/pool.js';
+import { defineBatchedQuery } from '../db/batchedQuery.js';
 import type { RosterRunner } from '../rules/homeStatus.js';
 import type { RunMeasurement } from '../rules/rawScore.js';
 import type { WeeklyBests } from '../rules/standings.js';
@@ -7,6 +6,14 @@ import type { WeekId, WeekState } from '../rules/weeks.js';
 import { RECAP_COLUMNS, type RecapRow } from './recapQueries.js';
 import { buildOwnMatchupSql, buildTeamJson, type TeamRow } from './rosterQueries.js';
 import { buildWeeklyBestsColumns } from './weeklyBestsQueries.js';
+
+interface HomeInput {
+  userId: string;
+  weekId: WeekId;
+  /** A run is recent when it starts at this instant or later. */
+  recentSince: Date;
+  isRecapDismissed: boolean;
+}
 
 export interface BestRunRow extends RunMeasurement {
   id: string;
@@ -28,25 +35,33 @@ export interface HomeRow extends WeeklyBests {
 }
 
 const RUNNER_SQL = `
-  SELECT slots.user_id = $1 AS "isSelf", ${buildWeeklyBestsColumns('slots.user_id', '$2')}`;
+  SELECT slots.user_id = input."userId" AS "isSelf", ${buildWeeklyBestsColumns('slots.user_id', 'input."weekId"')}`;
 
 const RECAP_SQL = `
   (SELECT recap FROM (
      SELECT ${RECAP_COLUMNS}
-     FROM ${buildOwnMatchupSql('$2 - 7')} JOIN weeks ON weeks.id = matchups.week_id
-     WHERE weeks.state = 'final'
+     FROM ${buildOwnMatchupSql('input."weekId" - 7')} JOIN weeks ON weeks.id = matchups.week_id
+     WHERE weeks.state = 'final' AND NOT input."isRecapDismissed"
    ) AS recap)`;
 
-function buildHomeSql(recapSql: string): string {
-  return `
+/** Returns exactly one row. */
+export const loadHome = defineBatchedQuery<HomeInput, HomeRow>({
+  name: 'loadHome',
+  inputTypes: {
+    userId: 'uuid',
+    weekId: 'date',
+    recentSince: 'timestamptz',
+    isRecapDismissed: 'boolean',
+  },
+  text: `
     WITH recent_runs AS (
       SELECT id, week_id, start_at, distance_micromiles, duration_sec, raw_score_tenths FROM runs
-      WHERE user_id = $1 AND start_at >= $3 AND status = 'counted'
+      WHERE user_id = input."userId" AND start_at >= input."recentSince" AND status = 'counted'
         -- The lower bound only narrows the index scan. It allows a week and any time zone offset.
-        AND week_id BETWEEN $3::date - 9 AND $2
+        AND week_id BETWEEN input."recentSince"::date - 9 AND input."weekId"
     )
     SELECT
-      ${buildWeeklyBestsColumns('$1', '$2')},
+      ${buildWeeklyBestsColumns('input."userId"', 'input."weekId"')},
       ${buildTeamJson('matchups.team_id', RUNNER_SQL)} AS team,
       ${buildTeamJson('matchups.opponent_team_id', RUNNER_SQL)} AS opponent,
       ARRAY(
@@ -60,32 +75,12 @@ function buildHomeSql(recapSql: string): string {
        FROM recent_runs ORDER BY distance_micromiles DESC, duration_sec LIMIT 1
       ) AS "longestRun",
       (SELECT state FROM roster_slots JOIN weeks ON weeks.id = week_id
-       WHERE user_id = $1 AND NOT is_reserved AND week_id = $2 - 7
+       WHERE user_id = input."userId" AND NOT is_reserved AND week_id = input."weekId" - 7
       ) AS "previousWeekState",
       (SELECT week_id FROM roster_slots
-       WHERE user_id = $1 AND NOT is_reserved AND week_id = $2 + 7
+       WHERE user_id = input."userId" AND NOT is_reserved AND week_id = input."weekId" + 7
       ) AS "nextTeamWeekId",
-      ${recapSql} AS recap
+      ${RECAP_SQL} AS recap
     FROM (SELECT) AS single_row
-    LEFT JOIN (${buildOwnMatchupSql('$2')}) ON true`;
-}
-
-// Two statements, because PostgreSQL initializes even the subqueries that it does not execute.
-const HOME_STATEMENT = { name: 'loadHome', text: buildHomeSql('NULL') };
-const HOME_WITH_RECAP_STATEMENT = { name: 'loadHomeWithRecap', text: buildHomeSql(RECAP_SQL) };
-
-/** A run is recent when it starts at `recentSince` or later. */
-export async function loadHome(
-  db: Queryable,
-  userId: string,
-  weekId: WeekId,
-  { recentSince, isRecapDismissed }: { recentSince: Date; isRecapDismissed: boolean },
-): Promise<HomeRow> {
-  const { name, text } = isRecapDismissed ? HOME_STATEMENT : HOME_WITH_RECAP_STATEMENT;
-  const rows = await queryJsonRows<HomeRow>(db, {
-    name,
-    text,
-    values: [userId, weekId, recentSince],
-  });
-  return rows[0]!;
-}
+    LEFT JOIN (${buildOwnMatchupSql('input."weekId"')}) ON true`,
+});

@@ -88,7 +88,13 @@ export async function getHome(
   const recentSince = new Date(now.getTime() - RECENT_RUN_DAY_COUNT * millisecondsInDay);
   const isRecapDismissed =
     session.dismissedRecapWeekId !== null && session.dismissedRecapWeekId >= previousWeekId;
-  const row = await loadHome(pool, session.userId, weekId, { recentSince, isRecapDismissed });
+  const rows = await loadHome(pool, {
+    userId: session.userId,
+    weekId,
+    recentSince,
+    isRecapDismissed,
+  });
+  const row = rows[0]!;
 
   const ownScore = calculateWeeklyScore(row);
   const team = row.team && scoreTeam(row.team);

@@ -1,4 +1,5 @@
-import type { Queryable } from '../db/pool.js';
+import type { Pool } from 'pg';
+import { defineBatchedQuery } from '../db/batchedQuery.js';
 import type { MatchupResult, WeeklyBests, WeeklyScore } from '../rules/standings.js';
 import type { WeekId } from '../rules/weeks.js';
 import {
@@ -39,14 +40,14 @@ export interface FinalMatchupRow {
 
 const SLOT_COLUMNS = `
   slots.slot_index AS "slotIndex", ${ROSTER_NAME_SQL} AS "displayName",
-  slots.user_id = $1 AS "isSelf"`;
+  slots.user_id = input."userId" AS "isSelf"`;
 
-const LIVE_SLOT_SQL = `SELECT ${SLOT_COLUMNS}, ${buildWeeklyBestsColumns('slots.user_id', '$2')}`;
+const LIVE_SLOT_SQL = `SELECT ${SLOT_COLUMNS}, ${buildWeeklyBestsColumns('slots.user_id', 'input."weekId"')}`;
 
 const FINAL_SLOT_SQL = `
   SELECT ${SLOT_COLUMNS}, best_raw_tenths AS "bestRawTenths", handicap_tenths AS "handicapTenths",
          adjusted_tenths AS "adjustedTenths", baseline_week AS "baselineWeek", counts
-  FROM weekly_scores WHERE user_id = slots.user_id AND week_id = $2`;
+  FROM weekly_scores WHERE user_id = slots.user_id AND week_id = input."weekId"`;
 
 const MATCHUP_SQL = `
   SELECT CASE weeks.state
@@ -62,17 +63,22 @@ const MATCHUP_SQL = `
       'team', ${buildTeamJson('matchups.team_id', LIVE_SLOT_SQL)},
       'opponent', ${buildTeamJson('matchups.opponent_team_id', LIVE_SLOT_SQL)})
     END AS matchup
-  FROM ${buildOwnMatchupSql('$2')} JOIN weeks ON weeks.id = matchups.week_id`;
+  FROM ${buildOwnMatchupSql('input."weekId"')} JOIN weeks ON weeks.id = matchups.week_id`;
+
+const selectMatchup = defineBatchedQuery<
+  { userId: string; weekId: WeekId },
+  { matchup: LiveMatchupRow | FinalMatchupRow }
+>({
+  name: 'selectMatchup',
+  inputTypes: { userId: 'uuid', weekId: 'date' },
+  text: MATCHUP_SQL,
+});
 
 export async function findMatchup(
-  db: Queryable,
+  pool: Pool,
   userId: string,
   weekId: WeekId,
 ): Promise<LiveMatchupRow | FinalMatchupRow | undefined> {
-  const { rows } = await db.query<{ matchup: LiveMatchupRow | FinalMatchupRow }>({
-    name: 'findMatchup',
-    text: MATCHUP_SQL,
-    values: [userId, weekId],
-  });
-  return rows[0]?.matchup;
+  const [row] = await selectMatchup(pool, { userId, weekId });
+  return row?.matchup;
 }

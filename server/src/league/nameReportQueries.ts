@@ -21,7 +21,8 @@ export async function upsertNameReport(
   const { rowCount } = await db.query(
     `INSERT INTO name_reports (reporter_user_id, reported_user_id, display_name, reported_at)
      SELECT reporter.id, reported.id, reported.display_name, $5
-     FROM ${buildOwnMatchupSql('$2')}
+     FROM (SELECT $1::uuid AS "userId") AS input
+     CROSS JOIN ${buildOwnMatchupSql('$2')}
      JOIN roster_slots AS slots
        ON slots.week_id = $2 AND slots.team_id IN (matchups.team_id, matchups.opponent_team_id)
      JOIN users AS reporter ON reporter.id = $1

@@ -23,7 +23,7 @@ export interface RecapRow {
 }
 
 const RUNNER_SQL = `
-  SELECT ${ROSTER_NAME_SQL} AS "displayName", user_id = $1 AS "isSelf",
+  SELECT ${ROSTER_NAME_SQL} AS "displayName", user_id = input."userId" AS "isSelf",
          best_raw_tenths AS "bestRawTenths", handicap_tenths AS "handicapTenths",
          baseline_before_tenths AS "baselineTenths"
   FROM weekly_scores WHERE user_id = slots.user_id AND week_id = matchups.week_id`;

@@ -1,5 +1,6 @@
 // SQL fragments for the statements that read a matchup from the caller's side. Each of those
-// statements binds the caller's id to $1. The arguments are SQL expressions, never request values.
+// statements provides the caller's id as input."userId".
+// The arguments are SQL expressions, never request values.
 
 export interface TeamRow<Runner> {
   id: string;
@@ -13,7 +14,7 @@ export function buildOwnMatchupSql(weekIdSql: string): string {
   return `
     matchups JOIN roster_slots AS own_slot
       ON own_slot.week_id = matchups.week_id AND own_slot.team_id = matchups.team_id
-      AND own_slot.user_id = $1 AND own_slot.week_id = ${weekIdSql} AND NOT own_slot.is_reserved`;
+      AND own_slot.user_id = input."userId" AND own_slot.week_id = ${weekIdSql} AND NOT own_slot.is_reserved`;
 }
 
 /** The display name of the runner in `slots`, or NULL when the caller has reported it. */
@@ -21,7 +22,7 @@ export const ROSTER_NAME_SQL = `
   (SELECT display_name FROM users
    WHERE users.id = slots.user_id AND NOT EXISTS (
      SELECT FROM name_reports
-     WHERE reporter_user_id = $1 AND reported_user_id = users.id
+     WHERE reporter_user_id = input."userId" AND reported_user_id = users.id
        AND name_reports.display_name = users.display_name))`;
 
 /**

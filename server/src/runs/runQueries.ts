@@ -1,3 +1,5 @@
+import type { Pool } from 'pg';
+import { defineBatchedQuery } from '../db/batchedQuery.js';
 import { queryJsonRows, type JsonRow } from '../db/jsonRows.js';
 import type { Queryable } from '../db/pool.js';
 import type { ScoredRun } from '../rules/runStatus.js';
@@ -44,22 +46,33 @@ export async function findRun(
   return row;
 }
 
+const selectRunsAfterCursor = defineBatchedQuery<
+  RunCursor & { userId: string; limit: number },
+  RunRow
+>({
+  name: 'selectRunsAfterCursor',
+  inputTypes: {
+    userId: 'uuid',
+    weekId: 'date',
+    startAt: 'timestamptz',
+    id: 'text',
+    limit: 'integer',
+  },
+  text: `SELECT ${RUN_COLUMNS}, ${IS_BEST_COLUMN} FROM runs
+         WHERE user_id = input."userId"
+           AND (week_id, start_at, id) < (input."weekId", input."startAt", input.id)
+         ORDER BY week_id DESC, start_at DESC, id DESC LIMIT input.limit`,
+});
+
 /** Newest first. Without a cursor, the list starts at the user's newest run. */
-export async function listRunsAfterCursor(
-  db: Queryable,
+export function listRunsAfterCursor(
+  pool: Pool,
   userId: string,
   cursor: RunCursor | null,
   limit: number,
 ): Promise<RunRow[]> {
-  const { weekId, startAt, id } = cursor ?? { weekId: 'infinity', startAt: 'infinity', id: '' };
-  const rows = await queryJsonRows<RunRow>(db, {
-    name: 'listRunsAfterCursor',
-    text: `SELECT ${RUN_COLUMNS}, ${IS_BEST_COLUMN} FROM runs
-           WHERE user_id = $1 AND (week_id, start_at, id) < ($2, $3, $4)
-           ORDER BY week_id DESC, start_at DESC, id DESC LIMIT $5`,
-    values: [userId, weekId, startAt, id, limit],
-  });
-  return rows;
+  const position = cursor ?? { weekId: 'infinity', startAt: 'infinity', id: '' };
+  return selectRunsAfterCursor(pool, { ...position, userId, limit });
 }
 
 /**

@@ -80,8 +80,14 @@ describe('GET /runs', () => {
     ['is not encoded JSON', 'not a cursor'],
     ['has the wrong shape', encodeCursor({ id: 'a' })],
     ['has an impossible date', encodeCursor(['2027-02-30', '2027-01-06T07:00:00.000Z', 'a'])],
-    ['has a weekId in the year 0000', encodeCursor(['0000-01-03', '2027-01-06T07:00:00.000Z', 'a'])],
-    ['has a startAt in the year 0000', encodeCursor(['2027-01-04', '0000-01-03T07:00:00.000Z', 'a'])],
+    [
+      'has a weekId in the year 0000',
+      encodeCursor(['0000-01-03', '2027-01-06T07:00:00.000Z', 'a']),
+    ],
+    [
+      'has a startAt in the year 0000',
+      encodeCursor(['2027-01-04', '0000-01-03T07:00:00.000Z', 'a']),
+    ],
     ['has NUL in its id', encodeCursor(['2027-01-04', '2027-01-06T07:00:00.000Z', '\0'])],
   ])('returns 400 when the cursor %s', async (_description, cursor) => {
     const response = await member.api.get('/runs').query({ cursor });
