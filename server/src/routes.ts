@@ -6,11 +6,12 @@ import { leagueRoutes } from './league/leagueRoutes.js';
 import { membershipRoutes } from './membership/membershipRoutes.js';
 import { runRoutes } from './runs/runRoutes.js';
 
+/** Express tries routes in order, so the most frequent ones come first. */
 export const apiRoutes: Route[] = [
+  ...leagueRoutes,
+  ...runRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...membershipRoutes,
-  ...runRoutes,
-  ...leagueRoutes,
 ];

@@ -45,7 +45,7 @@ export function createPool(
     options: [
       // A session that is blocked while sending a large result is not idle.
       `-c tcp_user_timeout=${timeouts.stalledTransactionMs}`,
-      // The planner assumes 100 inputs for a batched query, and could compile it on every call.
+      // The queries are index lookups, for which JIT compilation costs more time than it saves.
       '-c jit=off',
     ].join(' '),
     statement_timeout: timeouts.statementMs,

@@ -2,7 +2,7 @@ import { defineBatchedQuery } from '../db/batchedQuery.js';
 import type { RosterRunner } from '../rules/homeStatus.js';
 import type { RunMeasurement } from '../rules/rawScore.js';
 import type { WeeklyBests } from '../rules/standings.js';
-import type { WeekId, WeekState } from '../rules/weeks.js';
+import type { WeekId } from '../rules/weeks.js';
 import { RECAP_COLUMNS, type RecapRow } from './recapQueries.js';
 import { buildOwnMatchupSql, buildTeamJson, type TeamRow } from './rosterQueries.js';
 import { buildWeeklyBestsColumns } from './weeklyBestsQueries.js';
@@ -27,8 +27,8 @@ export interface HomeRow extends WeeklyBests {
   recentBestRuns: BestRunRow[];
   /** The longest recent counted run; the fastest on a tie. */
   longestRun: RunMeasurement | null;
-  /** Null when the caller had no team in the previous week. */
-  previousWeekState: WeekState | null;
+  /** The caller had a team in the previous week, which is not final yet. */
+  hasLivePreviousMatchup: boolean;
   nextTeamWeekId: WeekId | null;
   /** The previous week's recap, from the close until the caller dismisses it. */
   recap: RecapRow | null;
@@ -37,11 +37,15 @@ export interface HomeRow extends WeeklyBests {
 const RUNNER_SQL = `
   SELECT slots.user_id = input."userId" AS "isSelf", ${buildWeeklyBestsColumns('slots.user_id', 'input."weekId"')}`;
 
+// Weeks close in order. The subquery is uncorrelated, so a batch executes it once.
+const IS_PREVIOUS_WEEK_FINAL_SQL = `
+  (input."weekId" - 7 <= (SELECT coalesce(max(id), '-infinity') FROM weeks WHERE state = 'final'))`;
+
 const RECAP_SQL = `
   (SELECT recap FROM (
      SELECT ${RECAP_COLUMNS}
-     FROM ${buildOwnMatchupSql('input."weekId" - 7')} JOIN weeks ON weeks.id = matchups.week_id
-     WHERE weeks.state = 'final' AND NOT input."isRecapDismissed"
+     FROM ${buildOwnMatchupSql('input."weekId" - 7')}
+     WHERE ${IS_PREVIOUS_WEEK_FINAL_SQL} AND NOT input."isRecapDismissed"
    ) AS recap)`;
 
 /** Returns exactly one row. */
@@ -74,9 +78,10 @@ export const loadHome = defineBatchedQuery<HomeInput, HomeRow>({
       (SELECT json_build_object('distanceMicromiles', distance_micromiles, 'durationSec', duration_sec)
        FROM recent_runs ORDER BY distance_micromiles DESC, duration_sec LIMIT 1
       ) AS "longestRun",
-      (SELECT state FROM roster_slots JOIN weeks ON weeks.id = week_id
-       WHERE user_id = input."userId" AND NOT is_reserved AND week_id = input."weekId" - 7
-      ) AS "previousWeekState",
+      NOT ${IS_PREVIOUS_WEEK_FINAL_SQL} AND EXISTS (
+        SELECT FROM roster_slots
+        WHERE user_id = input."userId" AND NOT is_reserved AND week_id = input."weekId" - 7
+      ) AS "hasLivePreviousMatchup",
       (SELECT week_id FROM roster_slots
        WHERE user_id = input."userId" AND NOT is_reserved AND week_id = input."weekId" + 7
       ) AS "nextTeamWeekId",

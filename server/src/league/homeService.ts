@@ -131,10 +131,9 @@ export async function getHome(
     isParticipationPaused: session.isParticipationPaused,
     nextAssignmentWeekId: getNextAssignmentWeekId(now),
     nextTeamWeekId: row.nextTeamWeekId,
-    previousWeek:
-      row.previousWeekState === 'open' || row.previousWeekState === 'closing'
-        ? { weekId: previousWeekId, closesAt: getClosesAt(previousWeekId).toISOString() }
-        : null,
+    previousWeek: row.hasLivePreviousMatchup
+      ? { weekId: previousWeekId, closesAt: getClosesAt(previousWeekId).toISOString() }
+      : null,
     recap: row.recap && formatRecap(row.recap, ownScore.handicapTenths),
   };
 }

@@ -85,12 +85,14 @@ export async function listRunsByWeekOrId(
   weekIds: readonly WeekId[],
   runIds: readonly string[],
 ): Promise<ScoredRun[]> {
+  // The subqueries hide the arrays' lengths, for which PostgreSQL would plan every call again.
   const rows = await queryJsonRows<ScoredRun>(db, {
     name: 'listRunsByWeekOrId',
-    text: `SELECT ${RUN_COLUMNS} FROM runs WHERE user_id = $1 AND week_id = ANY ($2)
+    text: `SELECT ${RUN_COLUMNS} FROM runs
+           WHERE user_id = $1 AND week_id = ANY (ARRAY(SELECT unnest($2::date[])))
            UNION ALL
            SELECT ${RUN_COLUMNS} FROM runs
-           WHERE user_id = $1 AND id = ANY ($3) AND week_id <> ALL ($2)
+           WHERE user_id = $1 AND id = ANY (ARRAY(SELECT unnest($3::text[]))) AND week_id <> ALL ($2)
            LIMIT ${MAX_SNAPSHOT_RUN_COUNT + 1}`,
     values: [userId, weekIds, runIds],
   });
@@ -129,8 +131,8 @@ export async function upsertRuns(
       receivedAt,
       runs.map((run) => run.id),
       runs.map((run) => run.weekId),
-      runs.map((run) => run.startAt),
-      runs.map((run) => run.endAt),
+      runs.map((run) => run.startAt.toISOString()),
+      runs.map((run) => run.endAt.toISOString()),
       runs.map((run) => run.type),
       runs.map((run) => run.distanceMicromiles),
       runs.map((run) => run.durationSec),

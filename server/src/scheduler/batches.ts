@@ -19,8 +19,6 @@ export async function* fetchInBatches<Row extends QueryResultRow>(
   client: PoolClient,
   { text, values, batchSize }: { text: string; values: unknown[]; batchSize: number },
 ): AsyncGenerator<Row[]> {
-  // These queries are index lookups, for which JIT compilation costs more time than it saves.
-  await client.query('SET LOCAL jit = off');
   await client.query(`DECLARE batch_cursor NO SCROLL CURSOR FOR ${text}`, values);
   for (;;) {
     const { rows } = await client.query<Row>(`FETCH ${batchSize} FROM batch_cursor`);
