@@ -17,12 +17,7 @@ import { useSessionManager, useUserSession } from './contextHooks';
 
 export function useUserQuery(): UseQueryResult<User> {
   const { http } = useUserSession();
-  return useQuery({
-    queryKey: queryKeys.user,
-    queryFn: () => fetchUser(http),
-    // The cache is saved with a delay, so a restored user can look fresh and lack the last update.
-    refetchOnMount: 'always',
-  });
+  return useQuery({ queryKey: queryKeys.user, queryFn: () => fetchUser(http) });
 }
 
 /** The signed-in user, from the cache. The navigator loads it before it shows any screen. */

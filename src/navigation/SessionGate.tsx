@@ -62,6 +62,8 @@ export function SessionGate(): ReactElement | null {
       <PersistQueryClientProvider
         client={userSession.queryClient}
         persistOptions={userSession.persistOptions}
+        // The cache is saved with a delay, so restored data can look fresh and lack the last update.
+        onSuccess={() => userSession.queryClient.invalidateQueries({ refetchType: 'none' })}
       >
         <UserLoader />
       </PersistQueryClientProvider>

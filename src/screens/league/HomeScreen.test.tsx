@@ -174,6 +174,15 @@ describe('loading', () => {
     expect(await screen.findByText(STATUS)).toBeOnTheScreen();
   });
 
+  it('refetches on launch even when the cache was saved seconds ago', async () => {
+    const environment = await cacheHomeAndQuit();
+    environment.api.state.home.status = { kind: 'protectLead', pointDifference: 5 };
+
+    renderApp(environment);
+
+    expect(await screen.findByText('Protect the lead: ahead by 5.0')).toBeOnTheScreen();
+  });
+
   it('keeps the cached Home under the offline banner', async () => {
     const environment = await cacheHomeAndQuit();
     environment.device.setState({ isOffline: true });
