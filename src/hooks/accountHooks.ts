@@ -17,7 +17,12 @@ import { useSessionManager, useUserSession } from './contextHooks';
 
 export function useUserQuery(): UseQueryResult<User> {
   const { http } = useUserSession();
-  return useQuery({ queryKey: queryKeys.user, queryFn: () => fetchUser(http) });
+  return useQuery({
+    queryKey: queryKeys.user,
+    queryFn: () => fetchUser(http),
+    // A screen mounts this hook for a current user. nextAssignmentWeekId changes with time alone.
+    refetchOnMount: 'always',
+  });
 }
 
 /** The signed-in user, from the cache. The navigator loads it before it shows any screen. */
